@@ -48,6 +48,8 @@ export type Progress = {
   started: boolean;
   /** Ids of the activities that follow this one in a plan. */
   upNext: string[];
+  /** When the timer runs out, while one is set. */
+  timerEndsAt?: string;
 };
 
 /** Everything that a family stores, by storage key. */

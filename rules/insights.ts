@@ -1,0 +1,94 @@
+import {CATEGORY_NAMES, SKILLS} from '../config/categories';
+import {addDays, mondayOf, partsOf, type Day} from '../utils/day';
+import {range, sumOf} from '../utils/lists';
+import {SETTINGS, type Activity, type Catalogue} from './activity';
+import {timesPracticed} from './affinity';
+import {yearsOld} from './age';
+import {HIGH_RATING, type ChildHistory} from './history';
+import type {Child} from './records';
+
+const TOP = 3;
+const WEEKS = 8;
+
+/** Whole percentages that add up to 100: the largest remainders round up. */
+function percentages(counts: readonly number[]): number[] {
+  const total = sumOf(counts, count => count);
+  if (total === 0) {
+    return counts.map(() => 0);
+  }
+  const exact = counts.map(count => (count * 100) / total);
+  const roundedUp = range(counts.length)
+    .sort((a, b) => (exact[b] % 1) - (exact[a] % 1))
+    .slice(0, 100 - sumOf(exact, Math.floor));
+  return exact.map(
+    (share, at) => Math.floor(share) + (roundedUp.includes(at) ? 1 : 0),
+  );
+}
+
+const playsByWeek = ({byDay}: ChildHistory, today: Day) =>
+  range(WEEKS, 1 - WEEKS).map(weeks => {
+    const monday = addDays(mondayOf(today), weeks * 7);
+    const days = range(7).map(weekday => addDays(monday, weekday));
+    return {monday, plays: sumOf(days, day => byDay.get(day)?.length ?? 0)};
+  });
+
+export type Insights = ReturnType<typeof insightsOf>;
+
+/** An activity that has left the catalogue still counts in the average and the weeks. */
+export function insightsOf(
+  past: ChildHistory,
+  {activityById}: Catalogue,
+  today: Day,
+) {
+  const plays = new Map<Activity['category' | 'setting'], number>();
+  const loved: {activity: Activity; rating: number; plays: number}[] = [];
+  let allRatings = 0;
+  let allStars = 0;
+  past.byActivity.forEach(({days, ratings, stars}, id) => {
+    allRatings += ratings;
+    allStars += stars;
+    const activity = activityById.get(id);
+    if (activity) {
+      const {category, setting} = activity;
+      plays.set(category, (plays.get(category) ?? 0) + days.length);
+      plays.set(setting, (plays.get(setting) ?? 0) + days.length);
+      if (ratings > 0 && stars / ratings >= HIGH_RATING) {
+        loved.push({activity, rating: stars / ratings, plays: days.length});
+      }
+    }
+  });
+
+  const shares = percentages(SETTINGS.map(setting => plays.get(setting) ?? 0));
+  return {
+    topSkills: SKILLS.map(skill => ({
+      skill,
+      plays: timesPracticed(past.skills, skill),
+    }))
+      .filter(skill => skill.plays > 0)
+      .sort((a, b) => b.plays - a.plays)
+      .slice(0, TOP),
+    settings: SETTINGS.map((setting, at) => ({setting, percent: shares[at]})),
+    averageRating: allRatings > 0 ? allStars / allRatings : null,
+    untried: CATEGORY_NAMES.filter(category => !plays.has(category)),
+    categories: CATEGORY_NAMES.map(category => ({
+      category,
+      plays: plays.get(category) ?? 0,
+    })),
+    weeks: playsByWeek(past, today),
+    mostLoved: loved
+      .sort((a, b) => b.rating - a.rating || b.plays - a.plays)
+      .slice(0, TOP),
+  };
+}
+
+/** In the child's birthday month, the activities that start at their new age. */
+export function newlyInRange(
+  child: Child,
+  activities: readonly Activity[],
+  today: Day,
+): Activity[] {
+  const age = yearsOld(child, today);
+  return partsOf(today).month === child.birthMonth
+    ? activities.filter(({ageMin}) => ageMin === age)
+    : [];
+}
