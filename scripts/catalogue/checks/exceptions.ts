@@ -1,0 +1,65 @@
+import {type Draft, materialIdsOf} from '../draft';
+import type {Lists} from '../lists';
+import {fold, phrases} from '../phrases';
+import {type Fault, fault, itemOf} from '../problem';
+import {namesAnyOf, type WordFault} from '../scan';
+
+const bare = (text: string) => fold(text).replace(/\W+/g, ' ');
+
+/** "candle" covers "candles", and "sofa" covers "jump on the sofa". */
+const covers = (exception: {word: string}, {word}: WordFault) =>
+  phrases(bare(exception.word)).occurIn(bare(word));
+
+/** One refusal for a word, however many fields repeat it. */
+function mergeFields(faults: Fault[]): Fault[] {
+  const merged = new Map<string, {first: Fault; fields: Set<string>}>();
+  for (const found of faults) {
+    const key = found.what + found.cure;
+    const entry = merged.get(key) ?? {first: found, fields: new Set()};
+    entry.fields.add(found.field);
+    merged.set(key, entry);
+  }
+  return Array.from(merged.values(), ({first, fields}) =>
+    fault([...fields].join(', '), first.what, first.cure),
+  );
+}
+
+/** Drops the false hits that the activity lists, and refuses idle exceptions. */
+export function* applyExceptions(
+  {activity, written: {exceptions}}: Draft,
+  lists: Lists,
+  faults: WordFault[],
+): Iterable<Fault> {
+  const supplied = materialIdsOf(activity.supplies);
+  const canExcuse = ({excusable, word}: WordFault) =>
+    excusable && !namesAnyOf(word, supplied, lists);
+  const isExcused = (found: WordFault) =>
+    canExcuse(found) && exceptions.some(exception => covers(exception, found));
+  const withHint = (found: WordFault) =>
+    canExcuse(found)
+      ? {
+          ...found,
+          cure: `${found.cure} If it is a false hit, add an exception.`,
+        }
+      : found;
+
+  yield* mergeFields(faults.filter(found => !isExcused(found)).map(withHint));
+
+  for (const [index, exception] of exceptions.entries()) {
+    const field = itemOf('exceptions', index);
+    const covered = faults.filter(found => covers(exception, found));
+    if (covered.length === 0) {
+      yield fault(
+        field,
+        `"${exception.word}" trips no rule here.`,
+        'Remove this stale exception.',
+      );
+    } else if (!covered.some(canExcuse)) {
+      yield fault(
+        field,
+        `"${exception.word}" is a real supply or plainly banned, and cannot be excused.`,
+        'Remove this exception, and change the activity.',
+      );
+    }
+  }
+}

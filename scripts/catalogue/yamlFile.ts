@@ -1,0 +1,114 @@
+import {isUtf8} from 'node:buffer';
+import {existsSync, readFileSync} from 'node:fs';
+import * as v from 'valibot';
+import {parse, YAMLParseError} from 'yaml';
+import {type Fault, fault} from './problem';
+
+const QUOTE_CURE =
+  'Put double quotes around text that holds ": " or starts with a quote mark or symbol.';
+
+const KINDS: Record<string, string> = {
+  string: 'text',
+  number: 'a number, in digits',
+  integer: 'a whole number',
+  boolean: 'true or false',
+  array: 'a list, or [] for an empty one',
+  strict_object: 'fields, as in docs/writing-activities.md',
+  non_empty: 'some text',
+};
+
+const straighten = (text: string) =>
+  text.replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/…/g, '...');
+
+const tidy = (_key: unknown, value: unknown) =>
+  typeof value === 'string'
+    ? straighten(value).normalize().replace(/\s+/g, ' ').trim()
+    : value;
+
+/** Notepad and Word save text in any of these three encodings. */
+function decode(bytes: Buffer): string {
+  const eightBit = isUtf8(bytes) ? 'utf-8' : 'windows-1252';
+  const encoding =
+    bytes[0] === 0xff && bytes[1] === 0xfe ? 'utf-16le' : eightBit;
+  // Without `stream`, Node 20 reads windows-1252 as Latin-1 and loses the quotes.
+  return new TextDecoder(encoding)
+    .decode(bytes, {stream: true})
+    .replace(/\u00a0/g, ' ')
+    .replace(/[\u00ad\u200b]/g, '');
+}
+
+/** A curly quote may be one of YAML's own, curled by a word processor, or text. */
+function parseYaml(source: string): unknown {
+  try {
+    return parse(straighten(source), tidy, {logLevel: 'error'});
+  } catch {
+    return parse(source, tidy, {logLevel: 'error'});
+  }
+}
+
+function syntaxFault(error: Error): Fault {
+  const line = error instanceof YAMLParseError && error.linePos?.[0].line;
+  return fault(
+    line ? `line ${line}` : 'file',
+    `This is not valid YAML (${error.message.split(/ at line |\n/)[0]}).`,
+    `Give each field once, and indent with spaces. ${QUOTE_CURE}`,
+  );
+}
+
+function cureFor(issue: v.BaseIssue<unknown>): string {
+  if (issue.type === 'picklist') {
+    return `Choose from ${issue.expected}.`;
+  }
+  if (issue.type === 'min_value' || issue.type === 'max_value') {
+    return `Write a number ${issue.expected}.`;
+  }
+  if (issue.type === 'string' && issue.input !== null) {
+    return QUOTE_CURE;
+  }
+  return issue.type in KINDS ? `Write ${KINDS[issue.type]}.` : issue.message;
+}
+
+function shapeFault(issue: v.BaseIssue<unknown>): Fault {
+  const keys = issue.path?.map(({key}) =>
+    typeof key === 'number' ? key + 1 : key,
+  );
+  const field = keys?.join(' ') ?? 'file';
+  if (issue.expected === 'never') {
+    return fault(
+      field,
+      'There is no such field.',
+      'Check its spelling, or remove it.',
+    );
+  }
+  if (issue.input === undefined) {
+    return fault(
+      field,
+      'This field is missing.',
+      'Add it, as in docs/writing-activities.md.',
+    );
+  }
+  const value = typeof issue.input === 'object' ? 'This' : issue.received;
+  const what =
+    issue.input === null ? 'This is empty.' : `${value} does not fit here.`;
+  return fault(field, what, cureFor(issue));
+}
+
+export function readYaml<Schema extends v.GenericSchema>(
+  path: string,
+  schema: Schema,
+): {value?: v.InferOutput<Schema>; faults: Fault[]} {
+  if (!existsSync(path)) {
+    return {faults: [fault('file', 'This file is missing.', 'Put it back.')]};
+  }
+  const source = decode(readFileSync(path));
+  let data: unknown;
+  try {
+    data = parseYaml(source);
+  } catch (error) {
+    return {faults: [syntaxFault(error as Error)]};
+  }
+  const result = v.safeParse(schema, data, {abortPipeEarly: true});
+  return result.success
+    ? {value: result.output, faults: []}
+    : {faults: result.issues.map(shapeFault)};
+}
