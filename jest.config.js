@@ -4,6 +4,7 @@ process.env.TZ = 'America/Los_Angeles';
 const untranspiled = [
   '@?react-native[^/]*',
   '@react-navigation',
+  'double-metaphone',
   'react-error-boundary',
 ];
 
