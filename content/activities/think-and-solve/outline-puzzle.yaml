@@ -1,0 +1,44 @@
+id: outline-puzzle
+title: Outline Puzzle
+emoji: 🖍️
+summary: Trace around kitchen things and let your child park each one on its shape.
+description: Two minutes of tracing makes a brand-new puzzle. Some things only match when they are turned or flipped, which keeps a child thinking while you cook.
+ageMin: 2
+ageMax: 4
+durationMin: 10
+setupMin: 2
+difficulty: easy
+setting: indoor
+playersMin: 1
+playersMax: 2
+mess: low
+adult: nearby
+moments: [cooking]
+skills: [Problem solving, Shapes and measuring]
+benefits:
+  - Ruling out the spaces that cannot work is simple logic.
+  - Matching a solid thing to a flat line sharpens an eye for shape.
+supplies:
+  - materialId: paper
+    label: 3 sheets of paper
+  - materialId: pencil
+    label: A pencil, for you only
+    adultOnly: true
+  - materialId: spoons
+    label: A big spoon and a small spoon
+  - materialId: food-containers
+    label: 3 tubs or lids of different shapes
+    alternatives: [blocks]
+hazards: [W-kitchen]
+steps:
+  - Lay the five things on the paper and draw boldly around each. Put the pencil out of reach.
+  - Heap them to one side, and put the sheets on the floor or table in front of your child.
+  - Try a spoon on a wrong outline, shake your head and hand it over. Let them find a parking spot for everything.
+  - Come and inspect when no spaces are left. Turn the sheets around for one more go.
+say:
+  - That space is long and thin.
+  - It fit when you turned it!
+easier: Start with just two outlines that look nothing alike.
+harder: Draw the outlines overlapping, so the shapes have to be picked out of a tangle.
+olderChild: Trace a fresh puzzle for the little one, with one trick shape that matches nothing.
+keywords: [shape matching, shadow matching, homemade puzzle, independent play]
