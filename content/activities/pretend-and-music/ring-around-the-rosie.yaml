@@ -1,0 +1,36 @@
+id: ring-around-the-rosie
+title: Ring Around the Rosie
+emoji: 🌹
+summary: Circle, sing and all fall down, then spring up for more.
+description: The whole song is a wait for the last word. Toddlers love seeing a grown-up land on the floor. A second verse gets everyone back on their feet.
+ageMin: 1
+ageMax: 4
+durationMin: 5
+setupMin: 0
+difficulty: easy
+setting: either
+playersMin: 2
+playersMax: 8
+mess: low
+adult: joins
+moments: [energy]
+skills: [Singing, Rhythm and dance, Balance]
+benefits:
+  - Waiting for one word keeps a child listening to the whole song.
+  - Stepping around to a tune is a first circle dance.
+supplies: []
+hazards: [W-space]
+safetyNote: Let go of hands before anyone drops, and let your child get up by themselves.
+steps:
+  - Walk in a slow circle on carpet or grass, with your child beside you or on your hip.
+  - Sing, "Ring around the rosie, a pocket full of posies. Ashes, ashes, we all fall down," and sink to the ground.
+  - Pat the ground and chant, "The cows are in the meadow, eating buttercups. Thunder, lightning, we all stand up!"
+  - Circle the other way, on tiptoe or stomping. After the last fall, stay down and snore.
+say:
+  - We all fall...
+  - Down!
+  - Up again!
+easier: Sway with your child on your lap, then lean back together at the end.
+harder: Sing "we all fall... doughnut" and see who can stay standing until the real word.
+olderChild: Lead the singing, and stretch out the pause so nobody knows when to fall.
+keywords: [ring a ring o roses, nursery rhyme, circle game, action song]
