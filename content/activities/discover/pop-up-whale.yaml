@@ -1,0 +1,38 @@
+id: pop-up-whale
+title: Pop-Up Whale
+emoji: 🐳
+summary: Push a sealed tub under the bath water and watch it spring back up.
+description: A tub full of air will not stay down. It shoves against your child's hands, then bobs up like a whale. The wait before you let go is half the fun.
+ageMin: 1
+ageMax: 3
+durationMin: 5
+setupMin: 2
+difficulty: easy
+setting: indoor
+playersMin: 2
+playersMax: 3
+mess: medium
+adult: joins
+moments: [bath]
+skills: [Experimenting, Using the senses]
+benefits:
+  - Seeing the whale return each time leads to a first prediction.
+  - Small hands get to feel water pushing upward.
+supplies:
+  - materialId: bath
+    label: A shallow, warm bath
+  - materialId: food-containers
+    label: A small, empty plastic tub with a tight lid
+hazards: []
+steps:
+  - Seal the empty tub and float it by your seated child's feet. This is your whale.
+  - Press it to the bottom, well clear of their face. Pause, gasp, and slide your hand off.
+  - Rest their hands beside yours for the next dive, so they feel it push. Let go together.
+  - Fill the tub with water for one last dive. This whale is too sleepy to jump, so say good night.
+say:
+  - Down goes whale.
+  - Wait, wait, bloop!
+easier: Do the diving yourself and let your child grab the whale as it surfaces.
+harder: Try the tub half full and let them feel whether it pushes as hard.
+olderChild: Steer the whale along the bottom and surprise the little one with where it comes up.
+keywords: [bath time, floating, water play, sea animals, science]

@@ -1,0 +1,44 @@
+id: roll-down-the-ramp
+title: Roll Down the Ramp
+emoji: 🚙
+summary: Prop up a tray and find out what zooms, what tumbles and what just sits.
+description: Let go at the top of a ramp and things move all by themselves. Cars zoom, while a flat sock goes nowhere. Once your child has seen it, they can do the testing while you watch.
+ageMin: 1
+ageMax: 4
+durationMin: 10
+setupMin: 2
+difficulty: easy
+setting: indoor
+playersMin: 1
+playersMax: 3
+mess: low
+adult: nearby
+moments: [cooking]
+skills: [Experimenting, Problem solving]
+benefits:
+  - Sending different things down one slope is a first fair test.
+  - A sock that will not budge makes your child think of a push.
+supplies:
+  - materialId: tray
+    label: A light tray
+  - materialId: cushions
+    label: 2 cushions
+  - materialId: toy-vehicles
+    label: 2 or 3 chunky toy cars, or other things that roll
+    alternatives: [soft-ball]
+  - materialId: socks
+    label: An adult sock
+hazards: [W-kitchen]
+safetyNote: The ramp is for toys only. Lay it flat if your child tries to stand on it.
+steps:
+  - Turn the tray upside down on the floor and rest one end on a cushion. Aim it away from where you walk.
+  - Sit your child by the high end. Set one roller at the top, open your fingers, and watch it go.
+  - Hand over the rollers and the sock. Cheer from nearby as they let go, fetch and try again.
+  - Add the second cushion for a steep grand finale, then park everything on the tray.
+say:
+  - Let go. Zoom!
+  - Sock is stuck!
+easier: Hold a roller at the top so that one pat sends it off.
+harder: Lay the sock where they think the roller will stop, then test the guess.
+olderChild: Make a tunnel with your legs at the bottom, and send each roller back to the little one.
+keywords: [ramps, car ramp, slopes, trucks, science, independent play]
