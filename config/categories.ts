@@ -71,3 +71,7 @@ export const CATEGORIES: Record<CategoryName, Category> = {
 };
 
 export const SKILLS = CATEGORY_NAMES.flatMap(name => CATEGORIES[name].skills);
+
+export const hueOfSkill = (skill: string): Hue =>
+  Object.values(CATEGORIES).find(({skills}) => skills.includes(skill))?.hue ??
+  'teal';

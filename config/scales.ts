@@ -9,7 +9,6 @@ export const FONTS = {
 };
 
 export const TYPE = {
-  hero: {fontFamily: FONTS.heading, fontSize: 36, lineHeight: 46},
   step: {fontFamily: FONTS.heading, fontSize: 30, lineHeight: 39},
   title: {fontFamily: FONTS.heading, fontSize: 28, lineHeight: 36},
   value: {fontFamily: FONTS.heading, fontSize: 24, lineHeight: 32},
@@ -40,3 +39,6 @@ export const TARGET = 44;
 
 /** The widest that a form or a column of reading grows on a tablet. */
 export const COLUMN_WIDTH = 640;
+
+/** How far text grows in the pinned header and tab bar, which must leave room for the page. */
+export const PINNED_TEXT_SCALE = 1.3;

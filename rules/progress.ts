@@ -52,9 +52,7 @@ export function withProgress(
 
 /** What the family was last in the middle of today. */
 export const unfinished = (all: readonly Progress[], today: Day) =>
-  madeOn(today, all)
-    .filter(({started, steps}) => started || steps.length > 0)
-    .pop();
+  madeOn(today, all).pop();
 
 /** The first step without a tick, or the last step when all have one. */
 export function nextStep({steps}: Activity, progress: Progress): number {

@@ -44,7 +44,7 @@ export type Progress = {
   supplies: string[];
   /** Positions of the ticked steps. */
   steps: number[];
-  /** Whether play mode was opened, as opposed to ticking in Detail. */
+  /** Whether play mode has got past the supplies and safety. */
   started: boolean;
   /** Ids of the activities that follow this one in a plan. */
   upNext: string[];

@@ -52,3 +52,12 @@ export const formatDay = (day: Day, pattern: string) =>
 /** Local time with its offset, such as `2027-01-07T18:30:00.000+08:00`. */
 export const timestampOf = (instant: Date) =>
   format(instant, "yyyy-MM-dd'T'HH:mm:ss.SSSxxx");
+
+/** "Today", "Yesterday", "Monday, January 4", and the year when it is another. */
+export function nameOfDay(day: Day, today: Day): string {
+  const thisYear = partsOf(day).year === partsOf(today).year;
+  return (
+    ['Today', 'Yesterday'][today - day] ??
+    formatDay(day, thisYear ? 'EEEE, MMMM d' : 'MMMM d, yyyy')
+  );
+}

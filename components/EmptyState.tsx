@@ -1,0 +1,64 @@
+import {StyleSheet} from 'react-native';
+import {RADIUS, SPACE} from '../config/scales';
+import type {Hue} from '../config/theme';
+import {Button, type Action} from './Button';
+import {Emoji} from './Emoji';
+import {Row, Stack} from './Layout';
+import {Text} from './Text';
+import {useTheme} from './useTheme';
+
+type Props = {
+  emoji: string;
+  title: string;
+  detail: string;
+  hue?: Hue;
+  action?: Action;
+};
+
+export function EmptyState({emoji, title, detail, hue, action}: Props) {
+  return (
+    <Stack gap="md" centered style={styles.empty}>
+      <Emoji size={80}>{emoji}</Emoji>
+      <Text role="heading" kind="value" centered>
+        {title}
+      </Text>
+      <Text muted centered>
+        {detail}
+      </Text>
+      {action && (
+        <Stack style={styles.action}>
+          <Button hue={hue} {...action} />
+        </Stack>
+      )}
+    </Stack>
+  );
+}
+
+/** The empty state of one row of a page, where the full one would shout. */
+export function Hint({emoji, children}: {emoji: string; children: string}) {
+  const {line} = useTheme();
+  return (
+    <Row gap="md" style={[styles.hint, {borderColor: line}]}>
+      <Emoji size={24}>{emoji}</Emoji>
+      <Text muted fill>
+        {children}
+      </Text>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  empty: {
+    width: '100%',
+    maxWidth: 360,
+    alignSelf: 'center',
+    paddingVertical: SPACE.xl,
+  },
+  action: {minWidth: 200, maxWidth: '100%', marginTop: SPACE.sm},
+  hint: {
+    padding: SPACE.lg,
+    borderWidth: 2,
+    borderStyle: 'dashed',
+    borderRadius: RADIUS.card,
+  },
+});

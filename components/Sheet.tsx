@@ -1,0 +1,115 @@
+import {useEffect, useRef, type ReactNode, type RefObject} from 'react';
+import {StyleSheet} from 'react-native';
+import ActionSheet, {
+  ScrollView,
+  type ActionSheetRef,
+} from 'react-native-actions-sheet';
+import {useReducedMotion} from 'react-native-reanimated';
+import {COLUMN_WIDTH, PINNED_TEXT_SCALE, RADIUS, SPACE} from '../config/scales';
+import {RoundButton} from './Button';
+import {Row, Stack} from './Layout';
+import {Text} from './Text';
+import {useTheme} from './useTheme';
+
+/** Its owner closes a sheet with `sheet.current.hide()`. */
+export const useSheet = () => useRef<ActionSheetRef>(null);
+
+type Props = {
+  sheet: RefObject<ActionSheetRef | null>;
+  title: string;
+  subtitle?: string;
+  /** Stays in view while the rest scrolls. */
+  footer?: ReactNode;
+  /** Asked before Close, the backdrop, a swipe down or Android's Back closes it. */
+  mayClose?(): boolean;
+  onClosed(): void;
+  children: ReactNode;
+};
+
+/** A bottom sheet that opens when it is rendered. */
+export function Sheet({
+  sheet,
+  title,
+  subtitle,
+  footer,
+  mayClose = () => true,
+  onClosed,
+  children,
+}: Props) {
+  const {card, line, track, text} = useTheme();
+  const still = useReducedMotion();
+  // The library keeps the first handlers it is given.
+  const latest = useRef({mayClose, onClosed});
+
+  useEffect(() => {
+    latest.current = {mayClose, onClosed};
+  });
+  useEffect(() => sheet.current?.show(), [sheet]);
+
+  const close = () => mayClose() && sheet.current?.hide();
+
+  return (
+    <ActionSheet
+      ref={sheet}
+      animated={!still}
+      gestureEnabled
+      enableGesturesInScrollView={false}
+      defaultOverlayOpacity={0.55}
+      onRequestClose={() => latest.current.mayClose()}
+      onClose={() => latest.current.onClosed()}
+      backdropProps={{role: 'button', 'aria-label': `Dismiss ${title}`}}
+      indicatorStyle={{...styles.handle, backgroundColor: line}}
+      containerStyle={{...styles.sheet, backgroundColor: card}}>
+      <Row style={styles.top}>
+        <Stack fill>
+          <Text
+            role="heading"
+            kind="value"
+            maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+            {title}
+          </Text>
+          {subtitle && (
+            <Text kind="label" muted maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+              {subtitle}
+            </Text>
+          )}
+        </Stack>
+        <RoundButton
+          icon="close"
+          label="Close"
+          color={text}
+          ground={track}
+          onPress={close}
+        />
+      </Row>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.scroller}
+        contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+      {footer && (
+        <Stack gap="sm" style={[styles.footer, {borderColor: line}]}>
+          {footer}
+        </Stack>
+      )}
+    </ActionSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  sheet: {
+    maxWidth: COLUMN_WIDTH,
+    borderTopLeftRadius: RADIUS.header,
+    borderTopRightRadius: RADIUS.header,
+  },
+  handle: {width: 44, height: 5},
+  top: {paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.sm},
+  scroller: {flexShrink: 1},
+  content: {gap: SPACE.gutter, padding: SPACE.gutter, paddingTop: SPACE.xs},
+  footer: {
+    paddingHorizontal: SPACE.gutter,
+    paddingVertical: SPACE.md,
+    borderTopWidth: 1,
+  },
+});

@@ -1,0 +1,42 @@
+import {DIFFICULTY_LABELS, MESS_LABELS, SETTING_LABELS} from '../config/labels';
+import type {Activity} from '../rules/activity';
+import {span} from '../utils/phrases';
+
+/** Cards mention setup only when it takes longer than this many minutes. */
+const SLIGHT_SETUP = 2;
+
+/** An activity's particulars, as parents read them. */
+export function factsOf(activity: Activity) {
+  const {setting, mess, playersMin, playersMax} = activity;
+  return {
+    duration: {label: `${activity.durationMin} min`},
+    setup: {
+      label:
+        activity.setupMin > 0 ? `${activity.setupMin} min setup` : 'No setup',
+    },
+    ages: {label: `Ages ${span(activity.ageMin, activity.ageMax)}`},
+    difficulty: DIFFICULTY_LABELS[activity.difficulty],
+    players: {
+      label: `${span(playersMin, playersMax)} ${playersMax > 1 ? 'players' : 'player'}`,
+    },
+    setting: {
+      emoji: SETTING_LABELS[setting].emoji,
+      label: setting === 'either' ? 'In or out' : SETTING_LABELS[setting].label,
+    },
+    mess: {
+      emoji: MESS_LABELS[mess].emoji,
+      label: `${MESS_LABELS[mess].label} mess`,
+    },
+  };
+}
+
+export function cardFactsOf(activity: Activity) {
+  const {duration, setup, ages, setting, mess} = factsOf(activity);
+  const figures =
+    activity.setupMin > SLIGHT_SETUP
+      ? [duration, setup, ages]
+      : [duration, ages];
+  return {figures: figures.map(({label}) => label), icons: [setting, mess]};
+}
+
+export const tooOldLabel = ({ageMin}: Activity) => `For ages ${ageMin}+`;

@@ -1,0 +1,17 @@
+import {useWindowDimensions} from 'react-native';
+import {
+  useSafeAreaFrame,
+  useSafeAreaInsets,
+} from 'react-native-safe-area-context';
+import {SPACE} from '../config/scales';
+
+/** How many columns of at least this width fit the page. Larger text gets wider ones. */
+export function useColumns(leastWidth: number): number {
+  const {width} = useSafeAreaFrame();
+  const {left, right} = useSafeAreaInsets();
+  const {fontScale} = useWindowDimensions();
+  const room = width - left - right - SPACE.gutter * 2;
+  return Math.max(1, Math.floor(room / (leastWidth * fontScale)));
+}
+
+export const useCardColumns = () => useColumns(340);
