@@ -1,7 +1,14 @@
 import {MOMENTS} from '../../config/moments';
 import type {Activity, Catalogue} from '../activity';
+import {remembered} from './remembered';
 import type {SearchScope} from './search';
-import {FIELD, FIELD_BITS, indexWords, type WordIndex} from './wordIndex';
+import {
+  FIELD,
+  FIELD_BITS,
+  indexWords,
+  type Piece,
+  type WordIndex,
+} from './wordIndex';
 
 export type ExactSearch = {
   index: WordIndex;
@@ -10,14 +17,24 @@ export type ExactSearch = {
 
 /** Bitsets over the catalogue, saying where one term begins a word. */
 type Hits = {
-  anywhere: Int32Array;
   title: Int32Array;
-  wholeWord: Int32Array;
+  body: Int32Array;
   moment: Int32Array;
+  wholeWord: Int32Array;
 };
+
+/** What each shortcoming adds to a hit's rank. Each outweighs all those after it. */
+const NOT_IN_TITLE = 16;
+const NOT_FITTING = 8;
+const NOT_ITS_MOMENT = 4;
+const NO_WORD_IN_TITLE = 2;
+const ONLY_A_PREFIX = 1;
+const RANKS = 32;
 
 /** Shorter terms, such as "a" and "the", begin a word in too many titles. */
 const TELLING_LENGTH = 4;
+
+const BODY = FIELD.description | FIELD.skill | FIELD.supply;
 
 const indexCatalogue = ({activities, materialById}: Catalogue) =>
   indexWords(({addName, addProse}) =>
@@ -37,63 +54,55 @@ const indexCatalogue = ({activities, materialById}: Catalogue) =>
     }),
   );
 
-function mark(hits: Hits, places: readonly number[], isWholeWord: boolean) {
-  const {anywhere, title, wholeWord, moment} = hits;
-  for (let i = 0; i < places.length; i++) {
-    const place = places[i];
-    const position = place >> FIELD_BITS;
-    const block = position >> 5;
-    const bit = 1 << position;
-    if (place & FIELD.moment) {
-      moment[block] |= bit;
-      continue;
-    }
-    anywhere[block] |= bit;
-    if (place & FIELD.title) {
-      title[block] |= bit;
-    }
-    if (isWholeWord) {
-      wholeWord[block] |= bit;
+function mark({title, body, moment}: Hits, pieces: readonly Piece[]) {
+  for (let p = 0; p < pieces.length; p++) {
+    const {places} = pieces[p];
+    for (let i = 0, count = places.length; i < count; i++) {
+      const place = places[i];
+      const position = place >> FIELD_BITS;
+      const bits = place & BODY ? body : place & FIELD.title ? title : moment;
+      bits[position >> 5] |= 1 << position;
     }
   }
+}
+
+function lookUp(term: string, index: WordIndex, blocks: number): Hits | null {
+  const words = index.startingWith(term);
+  if (words.length === 0) {
+    return null;
+  }
+  const hits = {
+    title: new Int32Array(blocks),
+    body: new Int32Array(blocks),
+    moment: new Int32Array(blocks),
+    wholeWord: new Int32Array(blocks),
+  };
+  for (let i = 0; i < words.length; i++) {
+    mark(hits, index.piecesWith(words[i]));
+    // The term itself sorts first, so only its own places are marked so far.
+    for (let block = 0; words[i] === term && block < blocks; block++) {
+      hits.wholeWord[block] = hits.title[block] | hits.body[block];
+    }
+  }
+  return hits;
 }
 
 export function createExactSearch(catalogue: Catalogue): ExactSearch {
   const {activities} = catalogue;
   const index = indexCatalogue(catalogue);
   const blocks = Math.ceil(activities.length / 32);
-  const hitsByTerm = new Map<string, Hits>();
+  // Each keystroke repeats the words before it.
+  const hitsOf = remembered(term => lookUp(term, index, blocks));
+  // Hermes grows an array several times slower than it overwrites one.
+  const shelves = Array.from({length: RANKS}, (): Activity[] => []);
 
-  function hitsOf(term: string): Hits | null {
-    const known = hitsByTerm.get(term);
-    if (known) {
-      return known;
-    }
-    const words = index.startingWith(term);
-    if (words.length === 0) {
-      return null;
-    }
-    const hits = {
-      anywhere: new Int32Array(blocks),
-      title: new Int32Array(blocks),
-      wholeWord: new Int32Array(blocks),
-      moment: new Int32Array(blocks),
-    };
-    for (const word of words) {
-      for (const {places} of index.piecesWith(word)) {
-        mark(hits, places, word === term);
-      }
-    }
-    hitsByTerm.set(term, hits);
-    return hits;
-  }
-
-  function find(terms: readonly string[], scope: SearchScope): Activity[] {
-    const perTerm = terms.map(hitsOf);
-    if (!perTerm.every(hits => hits !== null)) {
-      return [];
-    }
-    const ranks: Activity[][] = [];
+  /** Puts each hit on the shelf for its rank, and returns how many each holds. */
+  function shelve(
+    terms: readonly string[],
+    perTerm: Hits[],
+    {allowed, fits}: SearchScope,
+  ) {
+    const counts = new Int32Array(RANKS);
     for (let block = 0; block < blocks; block++) {
       let left = -1;
       let title = -1;
@@ -102,30 +111,43 @@ export function createExactSearch(catalogue: Catalogue): ExactSearch {
       let partTitle = 0;
       for (let i = 0; i < perTerm.length; i++) {
         const hits = perTerm[i];
-        left &= hits.anywhere[block];
-        title &= hits.title[block];
+        const inTitle = hits.title[block];
+        left &= inTitle | hits.body[block];
+        title &= inTitle;
         moment &= hits.moment[block];
         whole &= hits.wholeWord[block];
-        if (terms[i].length >= TELLING_LENGTH) {
-          partTitle |= hits.title[block];
-        }
+        partTitle |= terms[i].length >= TELLING_LENGTH ? inTitle : 0;
       }
       while (left !== 0) {
         const bit = left & -left;
         left ^= bit;
         const activity = activities[block * 32 + 31 - Math.clz32(bit)];
-        if (scope.allowed(activity)) {
+        if (allowed(activity)) {
           const rank =
-            (title & bit ? 0 : 16) +
-            (scope.fits(activity) ? 0 : 8) +
-            (moment & bit ? 0 : 4) +
-            (partTitle & bit ? 0 : 2) +
-            (whole & bit ? 0 : 1);
-          (ranks[rank] ??= []).push(activity);
+            (title & bit ? 0 : NOT_IN_TITLE) +
+            (fits(activity) ? 0 : NOT_FITTING) +
+            (moment & bit ? 0 : NOT_ITS_MOMENT) +
+            (partTitle & bit ? 0 : NO_WORD_IN_TITLE) +
+            (whole & bit ? 0 : ONLY_A_PREFIX);
+          shelves[rank][counts[rank]++] = activity;
         }
       }
     }
-    return ranks.flat();
+    return counts;
+  }
+
+  function find(terms: readonly string[], scope: SearchScope): Activity[] {
+    const perTerm = terms.map(hitsOf);
+    let found: Activity[] = [];
+    if (perTerm.every(hits => hits !== null)) {
+      const counts = shelve(terms, perTerm, scope);
+      for (let rank = 0; rank < RANKS; rank++) {
+        if (counts[rank] > 0) {
+          found = found.concat(shelves[rank].slice(0, counts[rank]));
+        }
+      }
+    }
+    return found;
   }
 
   return {index, find};

@@ -1,7 +1,10 @@
 import {MAX_SEARCH_LENGTH} from '../../config/limits';
 import {wordsOf} from '../../utils/fold';
 import type {Activity, Catalogue} from '../activity';
+import {createCloseSearch, type CloseSearch} from './close';
 import {createExactSearch, type ExactSearch} from './exact';
+import {mayNameLeftOut} from './lexicon';
+import {picturesIn} from './pictures';
 
 export type SearchScope = {
   /** The filters. */
@@ -19,25 +22,38 @@ export type SearchResult = {
   leftOut: string | null;
 };
 
+/** With this many exact hits, close matches would only be noise. */
+const ENOUGH_EXACT = 5;
+const NOTHING_CLOSE = {close: null, leftOut: null};
+
+/** Creating a search is free: its indexes are built on first use, or by `prepare`. */
 export function createSearch(catalogue: Catalogue) {
-  let exactSearch: ExactSearch | undefined;
-  const exact = () => (exactSearch ??= createExactSearch(catalogue));
+  let builtExact: ExactSearch | undefined;
+  let builtClose: CloseSearch | undefined;
+  const exactSearch = () => (builtExact ??= createExactSearch(catalogue));
+  const closeSearch = () =>
+    (builtClose ??= createCloseSearch(catalogue, exactSearch().index));
 
   return {
     prepare(): void {
-      exact();
+      closeSearch();
     },
-    find(query: string, scope: SearchScope): SearchResult | null {
-      const terms = wordsOf(query.slice(0, MAX_SEARCH_LENGTH));
-      if (terms.length === 0) {
+
+    /** Null when the query holds no word or emoji, which means the whole list. */
+    find(typed: string, scope: SearchScope): SearchResult | null {
+      const query = typed.slice(0, MAX_SEARCH_LENGTH);
+      const terms = wordsOf(query);
+      if (terms.length === 0 && picturesIn(query).length === 0) {
         return null;
       }
-      return {
-        exact: exact().find(terms, scope),
-        terms,
-        close: null,
-        leftOut: null,
-      };
+      const exact = terms.length > 0 ? exactSearch().find(terms, scope) : [];
+      const isFew = exact.length < ENOUGH_EXACT;
+      const near =
+        isFew || mayNameLeftOut(terms)
+          ? closeSearch()(query, scope, exact)
+          : NOTHING_CLOSE;
+      const {close, leftOut} = isFew || near.leftOut ? near : NOTHING_CLOSE;
+      return {exact, terms, close, leftOut};
     },
   };
 }

@@ -1,0 +1,129 @@
+import {doubleMetaphone} from 'double-metaphone';
+import {distance} from 'fastest-levenshtein';
+import type {WordIndex} from './wordIndex';
+
+/** What an unknown word may have been meant as. The lowest cost wins. */
+type Guess = {words: string[]; cost: number};
+
+/** In slips of one letter. */
+const COST = {
+  unfinished: 0.3,
+  swapped: 0.8,
+  firstLetter: 1.3,
+  runTogether: 1.2,
+  soundsAlike: -0.6,
+  suitsNeighbor: -2,
+};
+
+const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+
+/** Other spellings of the sound that a word begins with. */
+const SAME_START: Record<string, string[]> = {
+  a: ['e', 'o'],
+  c: ['k', 's'],
+  e: ['a', 'i'],
+  f: ['ph'],
+  g: ['j'],
+  i: ['e'],
+  j: ['g'],
+  k: ['c', 'q'],
+  n: ['kn'],
+  o: ['a'],
+  r: ['wr'],
+  s: ['ce', 'ci'],
+  u: ['o'],
+  z: ['s', 'x'],
+};
+
+const has = (names: WordIndex, word: string) =>
+  names.piecesWith(word).length > 0;
+
+/** Short words get no slack: nearly any three letters are one slip from a word. */
+const slipsAllowed = ({length}: string) => Math.min(Math.floor(length / 4), 2);
+
+function misspelled(typed: string, names: WordIndex): Guess[] {
+  const [sound] = doubleMetaphone(typed);
+  const allowedBySound = Math.min(typed.length >> 1, 4);
+  const guesses: Guess[] = [];
+  for (const start of [typed[0], ...(SAME_START[typed[0]] ?? [])]) {
+    const allowed = start === typed[0] ? slipsAllowed(typed) : 0;
+    names.startingWith(start).forEach(word => {
+      const slips =
+        Math.abs(word.length - typed.length) > 2
+          ? Infinity
+          : distance(typed, word);
+      if (slips <= allowedBySound && doubleMetaphone(word).includes(sound)) {
+        guesses.push({words: [word], cost: (slips + 1) / 2 + COST.soundsAlike});
+      } else if (slips <= allowed) {
+        guesses.push({words: [word], cost: slips});
+      }
+    });
+  }
+  return guesses;
+}
+
+/** Two letters swapped, or a wrong, missing or extra first letter. */
+function mistyped(typed: string, names: WordIndex): Guess[] {
+  const known = (words: string[], cost: number) =>
+    words.filter(word => has(names, word)).map(word => ({words: [word], cost}));
+  const tail = typed.slice(1);
+  const swaps = [...tail].map(
+    (letter, i) => typed.slice(0, i) + letter + typed[i] + typed.slice(i + 2),
+  );
+  const starts =
+    typed.length < 5
+      ? []
+      : ALPHABET.flatMap(letter => [letter + tail, letter + typed]).concat(
+          tail,
+        );
+  return [...known(swaps, COST.swapped), ...known(starts, COST.firstLetter)];
+}
+
+/** Up to four known words of three letters or more, typed without their spaces. */
+function separate(typed: string, names: WordIndex, most = 4): string[] | null {
+  if (has(names, typed)) {
+    return [typed];
+  }
+  for (let cut = typed.length - 3; most > 1 && cut >= 3; cut--) {
+    const head = typed.slice(0, cut);
+    const rest =
+      has(names, head) && separate(typed.slice(cut), names, most - 1);
+    if (rest) {
+      return [head, ...rest];
+    }
+  }
+  return null;
+}
+
+const finished = (typed: string, names: WordIndex): Guess[] =>
+  names
+    .startingWith(typed)
+    .map(word => ({words: [word], cost: COST.unfinished + word.length / 100}));
+
+type Context = {isLast: boolean; suitsNeighbor(word: string): boolean};
+
+/** The known word or words that an unknown one most likely stands for. */
+export function guess(
+  typed: string,
+  names: WordIndex,
+  {isLast, suitsNeighbor}: Context,
+): string[] | null {
+  const parts = separate(typed, names);
+  const guesses = [
+    ...(isLast ? finished(typed, names) : []),
+    ...misspelled(typed, names),
+    ...mistyped(typed, names),
+    ...(parts ? [{words: parts, cost: COST.runTogether}] : []),
+  ];
+  let best: Guess | null = null;
+  for (const {words, cost} of guesses) {
+    // Between equals, the word that more names use.
+    const rarity = 0.2 / names.piecesWith(words[0]).length;
+    const total =
+      cost + rarity + (suitsNeighbor(words[0]) ? COST.suitsNeighbor : 0);
+    if (!best || total < best.cost) {
+      best = {words, cost: total};
+    }
+  }
+  return best?.words ?? null;
+}

@@ -1,0 +1,156 @@
+import type {Activity} from '../activity';
+import type {Condition} from './conditions';
+import type {SearchScope} from './search';
+import {ABOUT, type Scores} from './topics';
+
+/** A query's wishes, with each topic scored against the catalogue. */
+export type Criteria = {
+  topics: Scores[];
+  without: Scores[];
+  hints: Scores[];
+  conditions: Condition[];
+  /** Whether a passing mention of a topic is enough, when there is nothing better. */
+  acceptsMentions: boolean;
+  /** Whether activities for other ages are dropped, when some fit. */
+  onlyFitting: boolean;
+};
+
+type Candidate = {
+  activity: Activity;
+  position: number;
+  fits: boolean;
+  score: number;
+};
+
+const GROUP_SIZE = 8;
+/** A match scoring less than this share of the best is a different thing. */
+const SHARE_OF_BEST = 0.55;
+const WEIGHT = {condition: 0.4, hint: 0.2, supply: -0.01, spread: 0.02};
+const GOLDEN_RATIO = 0.618034;
+
+const orAll = <T>(some: T[], all: T[]) => (some.length > 0 ? some : all);
+
+/** Adds the topics up, the rarer ones counting for more. */
+function relevanceOf(topics: readonly Scores[], total: number): Scores {
+  const relevance = new Map<number, number>();
+  for (const scores of topics) {
+    const weight = 1 + Math.log(total / scores.size) / 4;
+    scores.forEach((score, position) =>
+      relevance.set(position, (relevance.get(position) ?? 0) + score * weight),
+    );
+  }
+  return relevance;
+}
+
+function nearTheBest(candidates: Candidate[]): Candidate[] {
+  const best = candidates.reduce((most, {score}) => Math.max(most, score), 0);
+  return candidates.filter(({score}) => score >= best * SHARE_OF_BEST);
+}
+
+/** Applies each soft condition that leaves something, and something for the child. */
+function narrow(all: Candidate[], conditions: readonly Condition[]) {
+  let candidates = all;
+  const someFit = all.some(({fits}) => fits);
+  const kept = conditions.filter(({firm, degree}) => {
+    const left = firm
+      ? candidates
+      : candidates.filter(({activity}) => degree(activity) > 0);
+    const holds = left.some(({fits}) => fits || !someFit);
+    candidates = holds ? left : candidates;
+    return holds;
+  });
+  return {candidates, kept};
+}
+
+/** Between equals: fewer things to fetch, and a spread over the catalogue. */
+function bonusOf(
+  {activity, position}: Candidate,
+  conditions: readonly Condition[],
+  hints: readonly Scores[],
+) {
+  let bonus =
+    WEIGHT.supply * activity.supplies.length +
+    WEIGHT.spread * ((position * GOLDEN_RATIO) % 1);
+  for (let i = 0; i < conditions.length; i++) {
+    bonus += WEIGHT.condition * conditions[i].degree(activity);
+  }
+  for (let i = 0; i < hints.length; i++) {
+    bonus += WEIGHT.hint * (hints[i].get(position) ?? 0);
+  }
+  return bonus;
+}
+
+const byRank = (a: Candidate, b: Candidate) =>
+  +b.fits - +a.fits || b.score - a.score;
+
+/** The first few in order, without sorting them all. */
+function leaders(candidates: readonly Candidate[]): Candidate[] {
+  const top: Candidate[] = [];
+  candidates.forEach(candidate => {
+    if (top.length < GROUP_SIZE || byRank(candidate, top[GROUP_SIZE - 1]) < 0) {
+      const at = top.findIndex(other => byRank(candidate, other) < 0);
+      top.splice(at < 0 ? top.length : at, 0, candidate);
+      top.splice(GROUP_SIZE);
+    }
+  });
+  return top;
+}
+
+/** The positions of the closest activities, and the conditions that they all meet. */
+export function rank(
+  activities: readonly Activity[],
+  criteria: Criteria,
+  scope: SearchScope,
+  exact: readonly Activity[],
+) {
+  const {topics, without, hints, conditions} = criteria;
+  const firm = conditions.filter(condition => condition.firm);
+
+  function candidatesAmong(
+    forEach: (consider: (score: number, position: number) => void) => void,
+  ) {
+    const found: Candidate[] = [];
+    forEach((score, position) => {
+      const activity = activities[position];
+      if (
+        firm.every(({degree}) => degree(activity) > 0) &&
+        without.every(scores => !scores.has(position)) &&
+        scope.allowed(activity)
+      ) {
+        found.push({activity, position, fits: scope.fits(activity), score});
+      }
+    });
+    return criteria.onlyFitting
+      ? orAll(
+          found.filter(({fits}) => fits),
+          found,
+        )
+      : found;
+  }
+
+  function shortlist(): Candidate[] {
+    const relevance = relevanceOf(topics, activities.length);
+    const onTopic = candidatesAmong(consider => relevance.forEach(consider));
+    const isAbout = ({position}: Candidate) =>
+      topics.some(scores => (scores.get(position) ?? 0) >= ABOUT);
+    if (onTopic.some(isAbout)) {
+      return nearTheBest(onTopic);
+    }
+    if (conditions.length + without.length > 0) {
+      return candidatesAmong(consider =>
+        activities.forEach((_, position) => consider(0, position)),
+      );
+    }
+    return criteria.acceptsMentions ? nearTheBest(onTopic) : [];
+  }
+
+  const {candidates, kept} = narrow(shortlist(), conditions);
+  const fresh = candidates.filter(({activity}) => !exact.includes(activity));
+  fresh.forEach(candidate => {
+    candidate.score += bonusOf(candidate, kept, hints);
+  });
+  return {
+    positions: leaders(fresh).map(({position}) => position),
+    conditions: kept,
+  };
+}
