@@ -1,0 +1,45 @@
+id: painting-with-water
+title: Painting With Water
+emoji: 🖌️
+summary: Brush big dark marks on a wall or path and watch them fade.
+description: Plain water turns brick, wood and concrete dark, just like real paint. The marks dry away, so there is always room for more.
+ageMin: 1
+ageMax: 4
+durationMin: 15
+setupMin: 2
+difficulty: easy
+setting: outdoor
+playersMin: 2
+playersMax: 4
+mess: medium
+adult: joins
+moments: []
+skills: [Drawing and creating, Hand control]
+benefits:
+  - Marks that vanish invite big, bold tries.
+  - Dipping and brushing work the wrist and shoulder together.
+supplies:
+  - materialId: water
+    label: A splash of water, about 1 cm (half an inch) deep
+  - materialId: plastic-cups
+    label: A plastic cup
+  - materialId: paintbrush
+    label: A clean, chunky brush for each painter
+    alternatives: [washcloth]
+hazards: [W-sun]
+safetyNote: Choose a spot far from cars, and feel that the ground is cool enough to sit on.
+steps:
+  - Sit together by a dry wall, fence or patch of paving. Keep the cup of water in your own hand.
+  - Dip the brush and paint one fat stripe. Dip it again and pass it to your child.
+  - Let them dab and sweep. Wet their palm too, and press it down to leave a print.
+  - Tip out the last drops in one big splat, then look for marks that have already gone.
+say:
+  - Dip, dip, swish!
+  - All gone!
+easier: Wet your child's hands and let them pat the ground from your lap.
+harder: Try to paint a whole face before the first line dries.
+olderChild: Paint a long snake, and let the little one dab on its spots before it fades.
+keywords: [water painting, mark making, backyard, summer, water play]
+exceptions:
+  - word: paint
+    reason: The only paint is plain water.
