@@ -1,0 +1,134 @@
+import {useFocusEffect, useIsFocused} from '@react-navigation/native';
+import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
+import {ScrollView, StyleSheet} from 'react-native';
+import {Button, LinkButton} from '../components/Button';
+import {Row} from '../components/Layout';
+import {Page, PageFooter, useGutters} from '../components/Page';
+import {useTheme} from '../components/useTheme';
+import {SPACE} from '../config/scales';
+import {useActivity, useServices} from './Contexts/ServicesContext';
+import {usePlayPages} from './hooks/usePlayPages';
+import {useProgress} from './hooks/useProgress';
+import type {ScreenProps} from './routes';
+import {PlayHeader} from './sections/play/PlayHeader';
+import {PlayPageView} from './sections/play/PlayPageView';
+import {PlayTimer} from './sections/play/PlayTimer';
+import {ReadAloud} from './sections/play/ReadAloud';
+import {CompleteSheet} from './sheets/CompleteSheet';
+
+function useAwake(wanted: boolean) {
+  const {keepAwake} = useServices();
+  useFocusEffect(
+    useCallback(() => {
+      if (wanted) {
+        keepAwake.hold();
+        return () => keepAwake.release();
+      }
+    }, [keepAwake, wanted]),
+  );
+}
+
+function PlayThrough({navigation, route}: ScreenProps<'Play'>) {
+  const {activityId, upNext} = route.params;
+  const {catalogue} = useServices();
+  const {teal} = useTheme().hues;
+  const gutters = useGutters();
+  const focused = useIsFocused();
+  const activity = useActivity(activityId);
+  const {record, forget} = useProgress(activityId);
+  const {page, nextLabel, back, next} = usePlayPages(activity);
+  const [completing, setCompleting] = useState(false);
+  const scroller = useRef<ScrollView>(null);
+  const [following, ...rest] = (upNext ?? []).flatMap(
+    id => catalogue.activityById.get(id) ?? [],
+  );
+
+  const rememberPlan = useEffectEvent(() => upNext && record(() => ({upNext})));
+  useEffect(() => {
+    rememberPlan();
+  }, []);
+  useEffect(() => {
+    scroller.current?.scrollTo({y: 0, animated: false});
+  }, [page]);
+  useAwake(page !== 'phone-away');
+
+  const moveOn = () => {
+    if (following) {
+      navigation.setParams({
+        activityId: following.id,
+        upNext: rest.map(({id}) => id),
+      });
+    } else if (upNext) {
+      navigation.popTo('Tabs');
+    } else {
+      navigation.popTo('Activity', {activityId});
+    }
+  };
+
+  const skip = () => {
+    forget();
+    moveOn();
+  };
+
+  return (
+    <Page>
+      <PlayHeader activity={activity} page={page} onLeave={navigation.goBack} />
+      <ScrollView
+        ref={scroller}
+        tabIndex={0}
+        contentContainerStyle={[styles.body, gutters]}>
+        <Row wrap style={styles.tools}>
+          <ReadAloud
+            activity={activity}
+            page={page}
+            silenced={completing || !focused}
+          />
+          {typeof page === 'number' && <PlayTimer activity={activity} />}
+        </Row>
+        <PlayPageView activity={activity} page={page} />
+        {following && (
+          <LinkButton
+            icon="play-skip-forward"
+            label={`Skip to ${following.title}`}
+            color={teal.text}
+            onPress={skip}
+          />
+        )}
+      </ScrollView>
+      <PageFooter>
+        {back && <Button big outline grow={1} label="Back" onPress={back} />}
+        <Button
+          big
+          grow={3}
+          label={nextLabel}
+          icon={next ? 'arrow-forward' : 'checkmark'}
+          onPress={next ?? (() => setCompleting(true))}
+        />
+      </PageFooter>
+      {completing && (
+        <CompleteSheet
+          activity={activity}
+          onClosed={saved => (saved ? moveOn() : setCompleting(false))}
+        />
+      )}
+    </Page>
+  );
+}
+
+/** A plan plays its activities in turn on this one screen, each from a fresh start. */
+export function PlayScreen(props: ScreenProps<'Play'>) {
+  return <PlayThrough key={props.route.params.activityId} {...props} />;
+}
+
+const styles = StyleSheet.create({
+  body: {
+    flexGrow: 1,
+    gap: SPACE.lg,
+    width: '100%',
+    maxWidth: 860,
+    alignSelf: 'center',
+    paddingTop: SPACE.sm,
+    paddingBottom: SPACE.lg,
+  },
+  tools: {justifyContent: 'center'},
+});

@@ -1,0 +1,57 @@
+import {useNavigation} from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import {useCallback} from 'react';
+import type {CategoryName} from '../config/categories';
+import type {Activity} from '../rules/activity';
+import type {Day} from '../utils/day';
+
+export type TabRoutes = {
+  Explore: undefined;
+  History: undefined;
+  Children: undefined;
+  Settings: undefined;
+};
+
+export type RowName = 'quick' | 'favorites' | 'playAgain' | 'nearlyThere';
+
+export type ListSource =
+  /** From Explore, so narrowed by its filters. */
+  | {kind: 'row'; row: RowName}
+  | {kind: 'category'; category: CategoryName}
+  /** From a profile, so for that child alone. */
+  | {kind: 'untried'; category: CategoryName; childId: string}
+  | {kind: 'birthday'; childId: string};
+
+export type StackRoutes = {
+  Welcome: undefined;
+  Tabs: undefined;
+  ActivityList: ListSource;
+  Activity: {activityId: string};
+  /** `upNext` is there when the activity is part of a plan. */
+  Play: {activityId: string; upNext?: string[]};
+  Random: undefined;
+  Plan: undefined;
+  LogPlay: {day?: Day};
+  ChildProfile: {childId: string};
+  /** Edits that child, or adds one. */
+  ChildForm: {childId: string} | undefined;
+  Cupboard: undefined;
+  About: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+export const useStack = () =>
+  useNavigation<NativeStackNavigationProp<StackRoutes>>();
+
+export function useOpenActivity() {
+  const stack = useStack();
+  return useCallback(
+    ({id}: Activity) => stack.navigate('Activity', {activityId: id}),
+    [stack],
+  );
+}

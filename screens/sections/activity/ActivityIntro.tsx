@@ -1,0 +1,51 @@
+import {factsOf} from '../../../components/activityFacts';
+import {Disc} from '../../../components/Disc';
+import {Emoji} from '../../../components/Emoji';
+import {Hero} from '../../../components/Header';
+import {Row, Stack} from '../../../components/Layout';
+import {Pill} from '../../../components/Pill';
+import {Text} from '../../../components/Text';
+import {CATEGORIES} from '../../../config/categories';
+import {PINNED_TEXT_SCALE, RADIUS} from '../../../config/scales';
+import {LIGHT} from '../../../config/theme';
+import type {Activity} from '../../../rules/activity';
+
+export function ActivityIntro({activity}: {activity: Activity}) {
+  const {hue} = CATEGORIES[activity.category];
+  // Headers look the same in both themes.
+  const {onHeader, headerPill, tint} = LIGHT.hues[hue];
+  return (
+    <Hero hue={hue}>
+      <Stack gap="md">
+        <Row gap="lg">
+          <Disc size={76} radius={RADIUS.section} ground={tint}>
+            <Emoji size={44}>{activity.emoji}</Emoji>
+          </Disc>
+          <Stack fill>
+            <Text kind="label" color={onHeader}>
+              {activity.category}
+            </Text>
+            <Text
+              role="heading"
+              kind="title"
+              color={onHeader}
+              maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
+              {activity.title}
+            </Text>
+          </Stack>
+        </Row>
+        <Text color={onHeader}>{activity.summary}</Text>
+        <Row wrap>
+          {Object.values(factsOf(activity)).map(fact => (
+            <Pill
+              key={fact.label}
+              ground={headerPill}
+              color={onHeader}
+              {...fact}
+            />
+          ))}
+        </Row>
+      </Stack>
+    </Hero>
+  );
+}

@@ -1,0 +1,46 @@
+import {Banner} from '../../../components/Banner';
+import {RoundButton} from '../../../components/Button';
+import {useTheme} from '../../../components/useTheme';
+import type {Activity} from '../../../rules/activity';
+import {unfinished} from '../../../rules/progress';
+import {useStored} from '../../Contexts/FamilyContext';
+import {useCatalogue} from '../../Contexts/ServicesContext';
+import {useToday} from '../../Contexts/TodayContext';
+import {useProgress} from '../../hooks/useProgress';
+import {useStack} from '../../routes';
+
+function Offer({activity}: {activity: Activity}) {
+  const stack = useStack();
+  const {text} = useTheme();
+  const {progress, forget} = useProgress(activity.id);
+  const upNext = progress.upNext.length > 0 ? progress.upNext : undefined;
+  return (
+    <Banner
+      hue="green"
+      emoji={activity.emoji}
+      title="Carry on playing"
+      detail={
+        upNext
+          ? `${activity.title}, then ${upNext.length} more`
+          : activity.title
+      }
+      aside={
+        <RoundButton
+          icon="close"
+          label={`Stop playing ${activity.title}`}
+          color={text}
+          onPress={forget}
+        />
+      }
+      onPress={() => stack.navigate('Play', {activityId: activity.id, upNext})}
+    />
+  );
+}
+
+/** Offers to pick up what was left unfinished today. */
+export function CarryOn() {
+  const {activityById} = useCatalogue();
+  const left = unfinished(useStored('progress'), useToday());
+  const activity = left && activityById.get(left.activityId);
+  return activity && <Offer activity={activity} />;
+}

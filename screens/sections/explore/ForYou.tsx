@@ -1,0 +1,51 @@
+import {memo} from 'react';
+import {Banner} from '../../../components/Banner';
+import {Hint} from '../../../components/EmptyState';
+import {Section} from '../../../components/Section';
+import {clampNote} from '../../../rules/age';
+import {reasonFor} from '../../../rules/reasons';
+import {useAudience, useRows} from '../../Contexts/SuggestionsContext';
+import {useStack} from '../../routes';
+import {FilterStatus} from '../FilterStatus';
+import {ActivityShelf} from './ActivityShelf';
+
+export const ForYou = memo(() => {
+  const stack = useStack();
+  const audience = useAudience();
+  const {forYou} = useRows();
+  const {players, today} = audience;
+  const ageNotes = new Set(
+    players.flatMap(child => clampNote(child, today) ?? []),
+  );
+
+  return (
+    <>
+      <Section title="For You" aside={<FilterStatus />}>
+        {forYou.length > 0 ? (
+          <ActivityShelf
+            activities={forYou}
+            noteFor={activity => reasonFor(activity, audience)}
+          />
+        ) : (
+          <Hint emoji="🌱">
+            Nothing to suggest with these filters. Try loosening one.
+          </Hint>
+        )}
+      </Section>
+      {[...ageNotes].map(note => (
+        <Hint key={note} emoji="🎂">
+          {note}
+        </Hint>
+      ))}
+      {players.length === 0 && (
+        <Banner
+          hue="blue"
+          emoji="🧒"
+          title="Add a child"
+          detail="Get picks for their age and what they love"
+          onPress={() => stack.navigate('ChildForm')}
+        />
+      )}
+    </>
+  );
+});

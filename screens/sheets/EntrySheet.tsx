@@ -1,0 +1,152 @@
+import {useEffect, useState, type ReactNode} from 'react';
+import {Problem} from '../../components/Announced';
+import {Button} from '../../components/Button';
+import {Chip} from '../../components/Chip';
+import {DiscardDialog} from '../../components/Dialog';
+import {ChipField, Field} from '../../components/Field';
+import {Row} from '../../components/Layout';
+import {Sheet, useSheet} from '../../components/Sheet';
+import {StarInput} from '../../components/Stars';
+import {TextField} from '../../components/TextField';
+import {useTheme} from '../../components/useTheme';
+import {NOTE_LIMIT} from '../../config/limits';
+import {dayProblem, noteProblem, type EntryDraft} from '../../rules/forms';
+import {addDays, type Day} from '../../utils/day';
+import {useServices} from '../Contexts/ServicesContext';
+import {useToday} from '../Contexts/TodayContext';
+import {useSave} from '../hooks/useSave';
+
+function DayField({day, onChange}: {day: Day; onChange(day: Day): void}) {
+  const {DatePicker} = useServices();
+  const theme = useTheme();
+  const today = useToday();
+  const yesterday = addDays(today, -1);
+  return (
+    <ChipField label="Date" problem={dayProblem(day, today)}>
+      <Chip
+        role="radio"
+        label="Today"
+        on={day === today}
+        onPress={() => onChange(today)}
+      />
+      <Chip
+        role="radio"
+        label="Yesterday"
+        on={day === yesterday}
+        onPress={() => onChange(yesterday)}
+      />
+      <DatePicker
+        label="Date played"
+        day={day}
+        latest={today}
+        theme={theme}
+        onPick={onChange}
+      />
+    </ChipField>
+  );
+}
+
+type Props = {
+  title: string;
+  subtitle: string;
+  initial: EntryDraft;
+  /** Whether the fields passed as children are answered properly. */
+  valid?: boolean;
+  write(draft: EntryDraft): Promise<void>;
+  onDelete?(): void;
+  onClosed(saved: boolean): void;
+  children?: ReactNode;
+};
+
+/** The form for a history entry's rating, note and date. */
+export function EntrySheet({
+  title,
+  subtitle,
+  initial,
+  valid = true,
+  write,
+  onDelete,
+  onClosed,
+  children,
+}: Props) {
+  const sheet = useSheet();
+  const today = useToday();
+  const {save, saved, failure} = useSave();
+  // Only what the parent has touched, so that a default date follows the clock past midnight.
+  const [edits, setEdits] = useState<Partial<EntryDraft>>({});
+  const [askingToDiscard, setAskingToDiscard] = useState(false);
+  const draft = {...initial, ...edits};
+
+  useEffect(() => {
+    if (saved) {
+      sheet.current?.hide();
+    }
+  }, [saved, sheet]);
+
+  const change = (fields: Partial<EntryDraft>) =>
+    setEdits(current => ({...current, ...fields}));
+
+  const submit = () => {
+    if (valid && !noteProblem(draft.note) && !dayProblem(draft.day, today)) {
+      save(() => write(draft));
+    }
+  };
+
+  const mayClose = () => {
+    const typed = draft.note.trim() !== initial.note.trim();
+    setAskingToDiscard(typed);
+    return !typed;
+  };
+
+  const footer = (
+    <>
+      <Problem>{failure}</Problem>
+      <Row wrap>
+        {onDelete && (
+          <Button
+            outline
+            grow={1}
+            hue="red"
+            label="Delete"
+            onPress={onDelete}
+          />
+        )}
+        <Button grow={3} label="Save" onPress={submit} />
+      </Row>
+    </>
+  );
+
+  return (
+    <Sheet
+      sheet={sheet}
+      title={title}
+      subtitle={subtitle}
+      footer={footer}
+      mayClose={mayClose}
+      onClosed={() => onClosed(saved)}>
+      {children}
+      <Field label="How was it?" aside="Optional">
+        <StarInput
+          rating={draft.rating}
+          onChange={rating => change({rating})}
+        />
+      </Field>
+      <TextField
+        multiline
+        label="Note"
+        placeholder="Anything to remember? (optional)"
+        limit={NOTE_LIMIT}
+        value={draft.note}
+        problem={noteProblem(draft.note)}
+        onChangeText={note => change({note})}
+      />
+      <DayField day={draft.day} onChange={day => change({day})} />
+      {askingToDiscard && (
+        <DiscardDialog
+          onDiscard={() => onClosed(false)}
+          onKeep={() => setAskingToDiscard(false)}
+        />
+      )}
+    </Sheet>
+  );
+}
