@@ -6,6 +6,8 @@ const untranspiled = [
   '@react-navigation',
   'double-metaphone',
   'react-error-boundary',
+  'syllable',
+  'yaml',
 ];
 
 module.exports = {

@@ -13,13 +13,15 @@
         while you shower, while you take/have a shower/nap, no need to watch
       ban: The adult always has the child in sight. Leave this out.
       neverExcused: true
-    - words: while you nap/sleep/doze, child ... alone in,
+    - words:
+        while you nap/sleep/doze, child ... alone in, leave them to it/play,
+        room while they play, room while your child play,
         in charge of the little one, keep the little one safe, babysit
       ban: The adult stays awake, in sight and in charge.
 
 - topic: Claims
   rules:
-    - words: IQ, make ... smarter, boost ... brain/intelligence,
+    - words: IQ, child/them/kid smarter, boost ... brain/intelligence,
         brain development/power, cure, therapy, therapeutic, ADHD, autism,
         dyslexia, immune, clinically, scientifically, proven,
         prevent/treat ... delay/anxiety/obesity,

@@ -6,10 +6,11 @@
 - topic: Small parts
   rules:
     - words:
-        bead, button, coin, penny, pom-pom, googly eye, dice, a/the/one die,
-        counter, Lego, bottle cap/top, pen cap/lid, paper clip,
-        rubber/elastic/loom band, hair tie, sticker, sequin, cotton ball/wool,
-        pebble, gravel, small stone/rock, shell, seashell, acorn, conker,
+        bead, button, button into/onto, coin, penny, pom-pom, googly eye, dice,
+        a/the/one die, counter, Lego, bottle cap/top, pen cap/lid, paper clip,
+        rubber/elastic/loom band, hair tie/clip, earring, eraser, cork, screws,
+        sticker, sequin, cotton ball/wool, pebble, gravel,
+        small/few/some stone/rock, shell, seashell, acorn, conker,
         dry/dried/uncooked pasta
       minAge: 3
       warnings: [W-small]
@@ -39,7 +40,8 @@
   rules:
     - words: nut, peanut, almond, cashew, walnut, hazelnut, pecan, pistachio,
         whole/sunflower/pumpkin seed, popcorn, marshmallow, hard/boiled sweet,
-        sweets, candy, lollipop, lolly, gum, jelly cube/bean, mini egg, hot dog
+        sweets, candy, M&M, lollipop, lolly, gum, jelly cube/bean, mini egg,
+        hot dog
       minAge: 5
       warnings: [W-eat]
     - words: catch/toss/throw ... in/into/with ... mouth,
@@ -55,8 +57,8 @@
       warnings: [W-eat, W-cut]
     - words: nut/peanut/almond butter
       warnings: [W-eat]
-    - words: raisin, sultana, raw/frozen pea, pretzel, rice cake,
-        raw carrot/apple/celery, carrot/celery stick, apple chunk, ice cube
+    - words: raisin, sultana, pea, pretzel, rice cake, raw carrot/apple/celery,
+        carrot/celery stick, apple chunk, ice cube/chip
       minAge: 4
       warnings: [W-eat, W-cut]
 
@@ -72,8 +74,9 @@
         key fob, musical (greeting/birthday) card
       ban: A swallowed cell can kill. Leave it out.
       neverExcused: true
-    - words: remote control, the/a/TV remote, car key
-      ban: It holds batteries that a child can swallow. Leave it out.
+    - words: a/the/some/old/spare/loose/AA/AAA battery, remote control,
+        the/a/TV remote, car key
+      ban: A child can swallow a battery. Leave it out.
     - words: flashlight, torch, headlamp
       warnings: [W-battery]
 
@@ -97,7 +100,7 @@
       minAge: 3
       warnings: [W-cord]
     - words: around/round ... neck, tie ... at/to/on ... neck,
-        neck/throat height/level/high
+        tie ... under ... chin, neck/throat height/level/high
       ban: Nothing goes around a neck, or is strung at its height.
 
 - topic: Bags and film
@@ -106,7 +109,8 @@
         cling film/wrap, plastic/Saran wrap/film
       ban: It can smother. Use paper or cloth.
       neverExcused: true
-    - words: plastic/carrier/polythene (grocery/shopping) bag
+    - words: plastic/carrier/polythene/grocery/shopping bag,
+        bag over/on ... head/face
       ban: It can smother. Use a paper bag or a pillowcase.
     - words:
         zip/zipper/freezer/sandwich/sensory/resealable (lock/top) bag, Ziploc,
@@ -124,8 +128,9 @@
     - words: bucket/pail (full) of ... water, fill ... bucket/pail ... water,
         water ... in/into ... bucket/pail, gallon bucket/pail
       ban: A toddler can drown in a bucket. Use a cup or a shallow tray.
-    - words: pool, hot tub, go swimming,
-        wade/paddle/swim in/into ... lake/river/sea/ocean/pond/stream/creek,
+    - words: pool, hot tub, go swimming, wade/paddle/swim/splash in/into ...
+        lake/river/sea/ocean/pond/stream/creek/beach, at/by/along the
+        edge/bank/shore of a/the lake/river/canal/pond/stream/creek,
         visit/beside/near (a/the) lake/river/canal/pond/stream/creek,
         go/walk/head/take ... to a/the lake/river/canal/pond/stream/creek
       ban: No activity is set in or beside a pool or open water.
@@ -153,7 +158,8 @@
         stand your child, stand/jump (up) in the bath/bathtub/tub/water,
         hold ... breath, face/head in/under/into the water,
         face/head underwater, flashlight, torch, lamp, hair dryer, radio,
-        speaker, tablet, electric
+        speaker, tablet,
+        electric/electrical/plug-in toy/light/toothbrush/fan/heater
       when: W-bath
       ban: Bath play is seated, with nothing electrical and no breath-holding.
 
@@ -248,6 +254,7 @@
     - words: corn starch/flour
       minAge: 2
       warnings: [W-powder, W-taste]
+    - words: mix/stir/whisk/pour/tip/add/scoop/spoon/measure ... corn starch/flour
       adult: true
     - words: baking soda/powder, bicarbonate, bicarb
       minAge: 3
@@ -314,7 +321,8 @@
       unless: table-knife supply
       adult: true
     - words: sharp/kitchen/craft/paring/bread knife, box cutter, razor, peeler,
-        grater, skewer, needle, pin, pushpin, tack, thumbtack, stapler, glass
+        grater, skewer, needle, pin, pushpin, tack, thumbtack, stapler, hammer,
+        glass
       adult: true
     - words: plastic/metal/steel/glass/bamboo/rigid/reusable straw
       ban: A rigid straw can pierce the mouth. Use a paper one.
@@ -332,7 +340,7 @@
   rules:
     - words:
         oven, stove, stovetop, hob, cooker, kettle, microwave, toaster, grill,
-        boil, hot water/pan, iron
+        boil, hot water/pan/drink/tea/coffee, iron, fireplace
       warnings: [W-heat]
       adult: true
     - words:
@@ -341,6 +349,7 @@
       ban: No flames or hot glue. Leave it out.
       neverExcused: true
     - words: candle, matchstick, with/use (the) matches, with/use a/the lighter,
+        give/hand (your) child/them (a/the/some) lighter/matches,
         light a/the fire/campfire/bonfire/firework
       ban: No flames. Leave it out.
 
@@ -352,13 +361,14 @@
     - words:
         jump/leap/bounce/stand/balance/step/walk/dance (your) (child) (up/down)
         on/onto/off (of) (a/the/your/their) (low/sturdy/kitchen/dining/coffee)
-        chair/stool/sofa/couch/settee/bed/table/counter/shelf/dresser/furniture,
-        jump/leap (down) from (a/the) chair/stool/sofa/couch/settee/bed/table,
-        climb/clamber (up/on/onto/over) (a/the/your)
-        chair/stool/sofa/couch/settee/bed/table/counter/shelf/bookshelf/bookcase/dresser/drawer/TV/furniture/ladder
+        chair/armchair/stool/sofa/couch/bed/table/counter/shelf/dresser/furniture,
+        jump/leap (down) from (a/the) chair/armchair/stool/sofa/couch/bed/table,
+        jump/bounce ... on a/the/your bed/mattress/sofa/couch, climb/clamber
+        (up/on/onto/over) (the) (back/top/arm) (of) (a/the/your)
+        chair/armchair/stool/sofa/couch/bed/table/counter/shelf/bookshelf/bookcase/dresser/drawer/TV/furniture/ladder
       ban: Keep active play at floor level.
-    - words: stair, staircase, stairway, banister, balcony, sill, windowsill,
-        window ledge, open (a/the) window, top bunk
+    - words: stair, staircase, stairway, top step, banister, balcony, sill,
+        windowsill, window ledge, open (a/the) window, top bunk
       ban: Play on a level floor, away from any drop.
     - words:
         hide/put/place ... on (top) (of) a/the dresser/TV/bookcase/wardrobe,
@@ -380,7 +390,10 @@
 - topic: Pulled elbow
   rules:
     - words: swing/lift/pull/spin/drag/hoist/tug/dangle ... by
-        (the/their/both/one/an) arm/hand/wrist,
+        (the/their/both/one/an) arm/hand/wrist/ankle,
+        swing your child ... by (the/their) arm/hand/wrist/ankle,
+        hold/grab/take ... wrist ... swing/lift/pull/spin,
+        swing/spin ... feet leave/lift/fly,
         pull/tug/yank (on) (your) their/child's arm/hand/wrist,
         hold ... hand/wrist/arm ... swing/lift/pull/spin (your) child/them,
         toss/throw/shake your child/toddler/baby

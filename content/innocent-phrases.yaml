@@ -16,7 +16,7 @@
 
 - words: button
   phrases: belly/tummy/pause/start/stop/magic/elevator/volume/on/off _, _ nose,
-    press/push a/the/your/their/each _, nose is a/the _
+    press/push a/the/your/their _, nose is a/the _
   reason: A part of the body, or something to press. It is not a loose button.
 
 - words: counter
@@ -85,8 +85,8 @@
   reason: The verb.
 
 - words: pin
-  phrases: rolling/bowling/clothes _
-  reason: It has no point.
+  phrases: rolling/bowling/clothes _, _ it/them down/under
+  reason: There is no sharp point.
 
 - words: needle
   phrases: pine _
@@ -110,7 +110,8 @@
   reason: Nobody leaves the floor.
 
 - words: leaves
-  phrases: it/that/who/child/nobody _, _ a/an/its/no/behind, _ mark/print/track/trail
+  phrases: it/that/who/child/nobody _, _ a/an/its/no/behind/everyone/room,
+    _ mark/print/track/trail
   reason: The verb "leaves".
 
 - words: sidewalk, pavement
@@ -135,13 +136,14 @@
   reason: A shape, not a supply.
 
 - words:
-    ball, book, cup, bowl, spoon, blanket, pillow, pencil, coin, mirror, box,
+    ball, book, cup, bowl, spoon, blanket, pillow, pencil, teddy, mirror, box,
     basket, tray, towel, banana
   phrases: like a/an _, size/shape of a _, as big/wide/long/thick/flat/small as a _
   reason: A comparison.
 
 - words: cup
-  phrases: _ your/their/both/one hand/ear/palm, _ of, half a _, ml ... _
+  phrases: _ a/your/their/both/one hand/ear/palm/heel, _ of, half a _, ml ... _,
+    _ ... ml/g/liter
   reason: The verb, or a measure.
 
 - words: block
@@ -164,9 +166,38 @@
   reason: Made during the game.
 
 - words: mirror
-  phrases: _ image/it/them/you/your/their/each/every, be/is/are a/the/your/their _
+  phrases:
+    _ image/it/them/you/your/their/each/every, be/is/are a/the/your/their _,
+    to _
   reason: Copying someone.
 
 - words: potato
   phrases: hot _
   reason: The name of a game.
+
+- words: stream
+  phrases: _ of, thin/steady _
+  reason: A flow of something, not a place.
+
+- words: lace
+  phrases: _ your/their finger
+  reason: The verb.
+
+- words:
+    egg, apple, grape, cherry, pea, leaf, flower, popcorn, coin, button, pebble,
+    stone, sausage, rope, string, ribbon
+  phrases: like (a/an) _, as ... as a/an _, size/shape of a/an _, _ size/shape
+  reason: A comparison.
+
+- words: a/the battery
+  phrases: _ cover
+  reason: The part that keeps the batteries in.
+
+- words: grocery/shopping bag
+  phrases: paper/cloth _
+  reason: It is not plastic.
+
+- words: hot drink
+  phrases: move _, anyone carrying a _
+  onlyIn: safetyNote
+  reason: It names a danger to keep away from.

@@ -174,8 +174,8 @@
 - words: bowl
   materials: [plastic-bowls, food-containers, pots, plastic-bottles]
 
-- words: container, plastic tub
-  materials: [food-containers, plastic-bowls, plastic-cups, plastic-bottles]
+- words: container, plastic tub, lunch box
+  materials: [food-containers, plastic-bowls, plastic-cups, ice-block]
 
 - words: measuring cup/jug, jug, pitcher
   materials: [measuring-cup]
@@ -216,7 +216,7 @@
 - words: ice
   materials: [ice-block, water]
 
-- words: banana, strawberry, melon, fruit
+- words: banana, strawberry, blueberry, grape, melon, fruit
   materials: [soft-fruit]
 
 - words: vegetable, potato
@@ -266,7 +266,7 @@
   materials: [egg-carton]
 
 - words: bottle
-  materials: [plastic-bottles, bubble-mix]
+  materials: [plastic-bottles, bubble-mix, water]
 
 - words: newspaper, magazine
   materials: [newspaper]
@@ -280,7 +280,7 @@
 - words: twig, sticks, a/the/each/one/their/your (long/short/small/big) stick
   materials: [sticks]
 
-- words: stone, pebble, small stone/rock
+- words: stone, pebble, small stone/rock, collect/gather ... rock
   materials: [stones]
 
 - words: sand, sandbox
@@ -298,5 +298,5 @@
     stapler, hole punch, sticky note, tissue/contact/wax paper, zip bag,
     bubble wrap, pool noodle, bean bag, hula hoop, tennis/golf ball,
     ping-pong ball, magnifying glass, spray bottle, tweezers, tongs, raisin,
-    marshmallow, lentil
+    marshmallow, popcorn, nut, candy, lentil
   materials: []

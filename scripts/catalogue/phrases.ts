@@ -34,7 +34,7 @@ function patternOfPart(part: string, index: number): string {
   if (part === '...') {
     return GAP;
   }
-  const choices = part.replace(/[()]/g, '').split('/').flatMap(formsOf);
+  const choices = (part.match(/[^()/]+/g) ?? []).flatMap(formsOf);
   const pattern = `${index > 0 ? JOIN : ''}(?:${choices.join('|')})`;
   return part.startsWith('(') ? `(?:${pattern})?` : pattern;
 }

@@ -7,6 +7,12 @@ import {type Fault, fault} from './problem';
 const QUOTE_CURE =
   'Put double quotes around text that holds ": " or starts with a quote mark or symbol.';
 
+const NOT_UNICODE = fault(
+  'file',
+  'It was saved in a form that cannot hold emoji.',
+  'Save it as plain text, in UTF-8.',
+);
+
 const KINDS: Record<string, string> = {
   string: 'text',
   number: 'a number, in digits',
@@ -25,17 +31,14 @@ const tidy = (_key: unknown, value: unknown) =>
     ? straighten(value).normalize().replace(/\s+/g, ' ').trim()
     : value;
 
-/** Notepad and Word save text in any of these three encodings. */
-function decode(bytes: Buffer): string {
-  const eightBit = isUtf8(bytes) ? 'utf-8' : 'windows-1252';
-  const encoding =
-    bytes[0] === 0xff && bytes[1] === 0xfe ? 'utf-16le' : eightBit;
-  // Without `stream`, Node 20 reads windows-1252 as Latin-1 and loses the quotes.
-  return new TextDecoder(encoding)
-    .decode(bytes, {stream: true})
+const isUtf16 = (bytes: Buffer) => bytes[0] === 0xff && bytes[1] === 0xfe;
+
+/** Drops a byte order mark, and the invisible marks of a word processor. */
+const decode = (bytes: Buffer) =>
+  new TextDecoder(isUtf16(bytes) ? 'utf-16le' : 'utf-8')
+    .decode(bytes)
     .replace(/\u00a0/g, ' ')
     .replace(/[\u00ad\u200b]/g, '');
-}
 
 /** A curly quote may be one of YAML's own, curled by a word processor, or text. */
 function parseYaml(source: string): unknown {
@@ -87,7 +90,8 @@ function shapeFault(issue: v.BaseIssue<unknown>): Fault {
       'Add it, as in docs/writing-activities.md.',
     );
   }
-  const value = typeof issue.input === 'object' ? 'This' : issue.received;
+  const value =
+    typeof issue.input === 'object' ? 'This' : JSON.stringify(issue.input);
   const what =
     issue.input === null ? 'This is empty.' : `${value} does not fit here.`;
   return fault(field, what, cureFor(issue));
@@ -100,10 +104,13 @@ export function readYaml<Schema extends v.GenericSchema>(
   if (!existsSync(path)) {
     return {faults: [fault('file', 'This file is missing.', 'Put it back.')]};
   }
-  const source = decode(readFileSync(path));
+  const bytes = readFileSync(path);
+  if (!isUtf8(bytes) && !isUtf16(bytes)) {
+    return {faults: [NOT_UNICODE]};
+  }
   let data: unknown;
   try {
-    data = parseYaml(source);
+    data = parseYaml(decode(bytes));
   } catch (error) {
     return {faults: [syntaxFault(error as Error)]};
   }

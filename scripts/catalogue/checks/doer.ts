@@ -2,7 +2,7 @@
 import {phrases} from '../phrases';
 import {fillsBlank, type Hit} from '../scan';
 
-const INSTRUCTIONS = ['steps', 'easier', 'harder'];
+const INSTRUCTIONS = ['supplies', 'steps', 'easier', 'harder'];
 
 const CHILD = [
   'child/they/everyone (can/will/must/then/now)',
@@ -11,7 +11,7 @@ const CHILD = [
 ];
 
 const HANDLES =
-  'hold/use/take/pick/grab/carry/peel/pull/tear/pour/scoop/add/drop/put/press/stick/cut/snip/slice/thread/stir/mix/tip/sprinkle/push/poke/open/turn/fill/try';
+  'hold/use/take/pick/grab/carry/peel/pull/tear/pour/scoop/add/drop/put/press/stick/cut/snip/slice/chop/grate/thread/stir/mix/tip/sprinkle/push/poke/open/turn/fill/try';
 
 const afterChild = (...endings: string[]) =>
   CHILD.flatMap(child => endings.map(ending => `${child} ${ending}`)).join();
@@ -22,6 +22,7 @@ const CHILD_ACTS = phrases(
 
 const CHILD_HANDLES = phrases(
   `${afterChild('_', `${HANDLES} ... _`)},
+  take turns ... _,
   give/hand/pass/offer (your) child/them ... _,
   give/hand/pass/offer ... _ to (your) child/them`,
 );

@@ -17,7 +17,7 @@ const OWN_PROSE = [
 ];
 
 /** The share of their telling words at which two sets of steps are one game. */
-const SAME_GAME = 0.5;
+const SAME_GAME = 0.35;
 
 const FILLER = new Set(
   `a an the and or but then so to of in on at by for with from into as it its is

@@ -40,7 +40,7 @@ const NOT_PROSE = ['title', 'supplies', 'keywords'];
 const NOT_A_VERB =
   /^(an?|the|your?|they|their|it|we|this|these|that|there|every(one)?|if|when(ever)?|while|once|after|before|as|now|then|next|first|finally|for|with|in|on|at|to)\b(?!-)/i;
 const NAMES_CHILD =
-  /\b(child|they|them|their|together|each other|^each|turns?|every(one|body)|both|players?)\b/i;
+  /\b(child|they|them|their|together|each|side by side|invite|turns?|every(one|body)|both|players?)\b/i;
 const METRIC = /\d ?(mm|cm|m|km|ml|g|kg|°?C)\b|\b((centi)?meter|liter)s?\b/;
 const US_LENGTH_OR_HEAT =
   /\d[ -]?(inch(es)?|foot|feet|yards?|°?F)\b|\b(an|one) inch\b|\binches\b/;

@@ -1,0 +1,193 @@
+const BAN = 'is not allowed';
+const WARN = 'needs a warning';
+const ADULT = 'is for the adult alone';
+const min = age => `is unsafe below age ${age}`;
+
+/** By hazard: a step, how it is refused at age 1, and the warnings declared. */
+// prettier-ignore
+export const HAZARD_CASES = {
+  'Small parts': [
+    ['Drop the pompoms in.', min(3)],
+    ['Line up the conkers.', WARN],
+    ['Press a button into it.', min(3)],
+    ['Gather some objects.', WARN],
+  ],
+  'Small balls': [
+    ['Roll a ping pong ball.', min(4)],
+    ['Roll the marbles.', WARN],
+  ],
+  Balloons: [
+    ['Tap the BALLOONS up.', BAN],
+    ['Never use a balloon.', BAN],
+    ['Blow up a rubber glove.', BAN],
+  ],
+  'Foam that bites off': [['Wave a pool noodle.', min(3)]],
+  'Worst choking foods': [
+    ['Stack the marshmallows.', min(5)],
+    ['Share the boiled sweets.', WARN],
+    ['Catch each piece in your mouth.', BAN],
+    ['Hold an eating race.', BAN],
+  ],
+  'Foods needing preparation': [
+    ['Share the cherries.', WARN],
+    ['Spread some peanut butter.', WARN],
+    ['Slide the ice cubes.', min(4)],
+  ],
+  Honey: [['Taste some honey.', min(2)]],
+  'Button batteries': [
+    ['Fit the button batteries.', BAN],
+    ['Switch on an LED tealight.', BAN],
+    ['Pass the remote control.', BAN],
+    ['Shine the torches.', WARN],
+  ],
+  Magnets: [['Move the magnetic letters.', BAN]],
+  'Water beads': [['Scoop the Orbeez.', BAN]],
+  Cords: [
+    ['Wave the scarves.', min(3)],
+    ['Wave a ribbon.', WARN],
+    ["Tie it round your child's neck.", BAN],
+  ],
+  'Bags and film': [
+    ['Stretch out some clingfilm.', BAN],
+    ['Wear a trash bag.', BAN],
+    ['Fly a plastic bag.', BAN],
+    ['Put a bag over their head.', BAN],
+    ['Squish the zip-lock bag.', min(3)],
+    ['Pop the bubble wrap.', WARN],
+  ],
+  Drowning: [
+    ['Stamp in the puddles.', WARN],
+    ['Splash in a tub.', WARN],
+    ['Fill a big bucket with water.', BAN],
+    ['Sit in the paddling pool.', BAN],
+    ['Walk down to the lake.', BAN],
+    ['Pour to a safe depth.', BAN],
+    ['Pat a tray of water.', min(2)],
+    ['Pour 5 cm (2 inches) of water.', BAN, 'W-water'],
+  ],
+  Bath: [
+    ['Play in the bathtub.', WARN],
+    ['Let your child stand up.', BAN, 'W-bath'],
+    ['Hold your breath.', BAN, 'W-bath'],
+    ['Shine a flashlight.', BAN, 'W-bath'],
+  ],
+  'Raw flour, dough and egg': [
+    ['Make papier-mâché.', BAN],
+    ['Draw in flour on a baking tray.', BAN, 'W-raw'],
+    ['Put the batter in the oven yourself.', min(3)],
+    ['Squeeze the dough.', BAN],
+    ['Lick the spoon.', BAN, 'W-raw'],
+  ],
+  'Salt and playdough': [
+    ['Roll homemade playdough.', BAN],
+    ['Draw in salt.', min(4)],
+    ['Roll the Play-Doh.', min(2)],
+  ],
+  'Raw beans and sensory bins': [
+    ['Scoop the dried beans.', BAN],
+    ['Scoop the lentils.', min(3)],
+    ['Fill a sensory bin.', min(3)],
+    ['Dig in the sandpit.', min(2)],
+  ],
+  'Borax slime': [
+    ['Add contact lens solution.', BAN],
+    ['Stretch the slime.', BAN],
+  ],
+  'Shaving foam and sprays': [['Spread shaving cream.', BAN]],
+  'Essential oils': [['Add lavender oil.', BAN]],
+  Glitter: [
+    ['Sprinkle glitter.', BAN],
+    ['Squeeze glitter glue.', min(3)],
+  ],
+  Powders: [
+    ['Shake on talcum.', BAN],
+    ['Sniff the cinnamon.', BAN],
+    ['Sprinkle on some pepper.', WARN],
+    ['Poke the cornflour.', min(2)],
+    ['Let your child mix the cornstarch.', ADULT],
+    ['Add bicarbonate of soda.', min(3)],
+    ['Add baking soda and screw on the lid.', BAN],
+  ],
+  'Art and household chemicals': [
+    ['Draw with felt tips.', WARN],
+    ['Offer a crayon.', BAN],
+    ['Add superglue.', BAN],
+    ['Pour out some medicine.', BAN],
+  ],
+  Allergens: [
+    ['Smear the yoghurt.', WARN],
+    ['Taste a little fish.', WARN],
+    ['Roll the cone in peanut butter.', BAN],
+  ],
+  Scissors: [
+    ['Offer blunt scissors.', min(3)],
+    ['Cut out a star yourself.', WARN],
+    ['Cut out a star.', ADULT],
+  ],
+  'Knives, points and glass': [
+    ['Bend the pipe cleaners.', min(4)],
+    ['Poke in cocktail sticks.', min(5)],
+    ['Slice it with the knives.', ADULT],
+    ['Start it yourself, then let your child use the grater.', ADULT],
+    ['Sit and blow through a metal straw.', BAN],
+    ['Blow through a paper straw.', BAN],
+    ['Wave a long stick.', min(3)],
+    ['Run with the stick.', BAN],
+  ],
+  Heat: [
+    ['Switch on the hob.', ADULT],
+    ['Boil the kettle yourself.', WARN],
+    ['Use a glue gun.', BAN],
+    ['Blow out the candles.', BAN],
+  ],
+  'Falls and tip-overs': [
+    ['Bounce on the trampoline.', BAN],
+    ['Jump off the sofa.', BAN],
+    ['Stand your child on a chair.', BAN],
+    ['Slide down the stairs.', BAN],
+    ['Hide it on a high shelf.', BAN],
+    ['Climb over the heap.', WARN],
+    ['Look out of the window.', WARN],
+    ['Hide them around the room.', WARN],
+    ['Hide it, then start the hunt.', WARN],
+  ],
+  'Pulled elbow': [
+    ['Swing your child around by the arms.', BAN],
+    ['Hold both hands and lift them.', BAN],
+    ["Hold your child's wrists and swing.", BAN],
+    ['Toss your child in the air.', BAN],
+  ],
+  Entrapment: [
+    ['Let your child hide behind a door.', WARN],
+    ['Play hide and seek.', WARN],
+    ['Hide inside the suitcase.', BAN],
+    ['Shut your child in.', BAN],
+    ['Build a den with books on top.', BAN],
+  ],
+  Plants: [
+    ['Gather leaves.', WARN],
+    ['Stir a potion.', WARN],
+    ['Plant the bulbs.', ADULT],
+    ['Pick some mushrooms.', BAN],
+    ['Taste what you find.', BAN, 'W-nature'],
+    ['Pick foxgloves.', BAN],
+  ],
+  'Sun and weather': [
+    ['Lie in the sun.', WARN],
+    ['Look up at the sun.', BAN],
+  ],
+  Roads: [
+    ['Draw on the driveway.', BAN],
+    ['Play in the street.', BAN],
+    ['Follow the pavement.', WARN],
+    ['Cross the road.', WARN],
+    ['Race to the corner.', BAN, 'W-road'],
+    ['Roll a ball along the sidewalk to the park.', BAN, 'W-road'],
+    ['Ride a scooter.', BAN],
+  ],
+  'In a car': [
+    ['Try it on a road trip.', WARN],
+    ['Play it in a parked car.', BAN],
+    ['Pass back a snack.', BAN, 'W-car'],
+  ],
+};
