@@ -1,7 +1,7 @@
 import {groupBy, preferring} from '../utils/lists';
 import type {Activity, Catalogue} from './activity';
 import {lasts, matcherFor, type FilterState} from './filters';
-import {HIGH_RATING, historyOf} from './history';
+import {hasRested, HIGH_RATING, historyOf} from './history';
 import type {Audience} from './ranking';
 import {oneThingShort} from './supplies';
 import {agesOf, fitsAges} from './together';
@@ -43,7 +43,7 @@ function isWorthRepeating(
     const rating = tally?.lastRated?.rating;
     if (
       (rating && rating < HIGH_RATING) ||
-      tally?.days.some(day => today - day < REST_DAYS)
+      !hasRested(tally, REST_DAYS, today)
     ) {
       return false;
     }

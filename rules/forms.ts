@@ -3,6 +3,7 @@ import {NAME_LIMIT, NOTE_LIMIT, type TextLimit} from '../config/limits';
 import {
   dayOf,
   dayWrittenIn,
+  noonOf,
   partsOf,
   timestampOf,
   type Day,
@@ -51,14 +52,14 @@ export const noteProblem = (note: string) =>
 export const dayProblem = (day: Day, today: Day) =>
   day > today ? "The date can't be in the future" : null;
 
-/** This time of day, on that day. */
+/** This time of day on that day, or noon where the clocks skipped it into the next. */
 function timestampOn(day: Day, now: Date): string {
   const then = new Date(now);
   if (day !== dayOf(now)) {
     const {year, month, date} = partsOf(day);
     then.setFullYear(year, month - 1, date);
   }
-  return timestampOf(then);
+  return timestampOf(dayOf(then) === day ? then : noonOf(day));
 }
 
 /** The fields of an entry that the form sets. An edit keeps its time unless the day moves. */

@@ -113,6 +113,10 @@ const NOTHING_YET: ChildHistory = {
 export const historyOf = (child: Child, history: History) =>
   history.get(child.id) ?? NOTHING_YET;
 
+/** Whether this many days have gone by since every play, even one dated ahead. */
+export const hasRested = (tally: Tally | undefined, days: number, today: Day) =>
+  !tally || tally.days.every(day => today - day >= days);
+
 export const daysNewestFirst = ({byDay}: ChildHistory) =>
   [...byDay.keys()].sort((a, b) => b - a);
 

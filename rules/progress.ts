@@ -50,9 +50,12 @@ export function withProgress(
   ];
 }
 
+const isUnderWay = ({started, supplies, steps, upNext}: Progress) =>
+  started || supplies.length + steps.length + upNext.length > 0;
+
 /** What the family was last in the middle of today. */
 export const unfinished = (all: readonly Progress[], today: Day) =>
-  madeOn(today, all).pop();
+  madeOn(today, all).filter(isUnderWay).pop();
 
 /** The first step without a tick, or the last step when all have one. */
 export function nextStep({steps}: Activity, progress: Progress): number {

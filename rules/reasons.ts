@@ -1,9 +1,9 @@
 import {SKILL_PASTIMES} from '../config/pastimes';
 import type {Activity} from './activity';
 import {affinityFor, NEUTRAL_RATING} from './affinity';
-import {HIGH_RATING, historyOf, type ChildHistory} from './history';
+import {hasRested, HIGH_RATING, historyOf, type ChildHistory} from './history';
 import type {Audience} from './ranking';
-import {noveltyOf} from './scoring';
+import {RECENT_DAYS} from './scoring';
 
 /** A skill that the child rates highly, if their ratings lifted this activity's score. */
 const enjoyedSkill = (activity: Activity, {skills}: ChildHistory) =>
@@ -26,17 +26,18 @@ export function reasonFor(
     }
   }
 
-  const novelty = players.map(child =>
-    noveltyOf(historyOf(child, history).byActivity.get(activity.id), today),
+  const tallies = players.map(child =>
+    historyOf(child, history).byActivity.get(activity.id),
   );
+  const newcomers = players.filter((_, at) => !tallies[at]);
   const everyone = players.length === 1 ? players[0].name : 'everyone';
-  if (novelty.every(kind => kind === 'new')) {
+  if (newcomers.length === players.length) {
     return `New for ${everyone}`;
   }
-  if (novelty.includes('new')) {
-    return `New for ${players[novelty.indexOf('new')].name}`;
+  if (newcomers.length > 0) {
+    return `New for ${newcomers[0].name}`;
   }
-  return novelty.includes('recent')
-    ? `A good fit for ${everyone}`
-    : 'Not played lately';
+  return tallies.every(tally => hasRested(tally, RECENT_DAYS, today))
+    ? 'Not played lately'
+    : `A good fit for ${everyone}`;
 }

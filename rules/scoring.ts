@@ -13,14 +13,14 @@ const AGE_FIT = 3;
 const NOVELTY = {new: 2, rested: 0, recent: -2};
 const FAVORITE_BONUS = 1;
 const MAX_JITTER = 0.5;
-const RECENT_DAYS = 7;
+export const RECENT_DAYS = 7;
 const HOLD_DAYS = 30;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
 const anyWithin = (days: readonly Day[], window: number, today: Day) =>
   days.some(day => day <= today && today - day < window);
 
-export function noveltyOf(tally: Tally | undefined, today: Day) {
+function noveltyOf(tally: Tally | undefined, today: Day) {
   if (!tally) {
     return 'new';
   }

@@ -19,26 +19,37 @@ export const missingSupplies = (
     supply => !supply.optional && !ownedMaterial(supply, owned),
   );
 
+const materialsFor = ({materialId, alternatives}: Supply) =>
+  [materialId].concat(alternatives);
+
+/** The materials that would do for every one of these supplies. */
+const servingAll = (supplies: readonly Supply[]) =>
+  supplies.length === 0
+    ? []
+    : materialsFor(supplies[0]).filter(id =>
+        supplies.every(supply => materialsFor(supply).includes(id)),
+      );
+
 /** The one material that stands between the home and this activity, if it is only one. */
 export function oneThingShort(
   activity: Activity,
   owned: ReadonlySet<string>,
 ): string | null {
-  const ids = missingSupplies(activity, owned).map(supply => supply.materialId);
-  return new Set(ids).size === 1 ? ids[0] : null;
+  return servingAll(missingSupplies(activity, owned))[0] ?? null;
 }
 
-/** One line for each material that several activities call for, required ones first. */
+function combine(uses: readonly Supply[]): Supply {
+  const required = uses.filter(use => !use.optional);
+  const optional = required.length === 0;
+  const [materialId, ...alternatives] = servingAll(optional ? uses : required);
+  const label = [...new Set(uses.map(use => use.label))].join(' + ');
+  return {materialId, label, optional, alternatives};
+}
+
+/** One line for each material that the activities call for, required ones first. */
 export function combinedSupplies(activities: readonly Activity[]): Supply[] {
   const all = activities.flatMap(activity => activity.supplies);
-  return [...groupBy(all, supply => supply.materialId)]
-    .map(([materialId, uses]) => ({
-      materialId,
-      label: [...new Set(uses.map(use => use.label))].join(' + '),
-      optional: uses.every(use => use.optional),
-      alternatives: uses[0].alternatives.filter(id =>
-        uses.every(use => use.alternatives.includes(id)),
-      ),
-    }))
+  return [...groupBy(all, supply => supply.materialId).values()]
+    .map(combine)
     .sort((a, b) => Number(a.optional) - Number(b.optional));
 }

@@ -37,8 +37,9 @@ export function noonOf(day: Day): Date {
   return new Date(year, month - 1, date, 12);
 }
 
-/** Day 0 was a Thursday. */
-export const mondayOf = (day: Day) => addDays(day, -((day + 3) % 7));
+/** Day 0 was a Thursday, three days after a Monday. */
+export const mondayOf = (day: Day) =>
+  (Math.floor((day + 3) / 7) * 7 - 3) as Day;
 
 /** The first day of the month that lies `months` after the one `day` is in. */
 export function monthStart(day: Day, months = 0): Day {
