@@ -16,6 +16,23 @@ export type CloseSearch = (
 const scoresOf = (matches: Match[]) => matches.map(({scores}) => scores);
 const distinct = (texts: string[]) => [...new Set(texts)];
 
+/** Names that stood side by side in the query share their quote marks. */
+function quoted(names: readonly string[], query: string): string[] {
+  const runs: string[] = [];
+  for (const name of names) {
+    const follows =
+      runs.length > 0 && query.includes(`${runs[runs.length - 1]} ${name}`);
+    runs.push(follows ? `${runs.pop()} ${name}` : name);
+  }
+  return runs.map(run => `“${run}”`);
+}
+
+/** "Paint" already highlights "painting". */
+const shortest = (terms: string[]) =>
+  terms.filter(
+    term => !terms.some(other => other !== term && term.startsWith(other)),
+  );
+
 export function createCloseSearch(
   catalogue: Catalogue,
   exactIndex: WordIndex,
@@ -33,12 +50,12 @@ export function createCloseSearch(
     if (!wishes) {
       return {close: null, leftOut: null};
     }
-    const {leftOut} = wishes;
+    const leftOut = wishes.leftOut?.why ?? null;
     const topics = wishes.topics.map(match);
     const criteria = {
       topics: scoresOf(topics),
       without: scoresOf(wishes.without.map(match)),
-      hints: scoresOf(wishes.hints.map(words => match({words, senses: []}))),
+      hints: scoresOf(wishes.hints.map(match)),
       conditions: wishes.conditions,
       acceptsMentions: !wishes.doubtful,
       onlyFitting: leftOut !== null,
@@ -53,7 +70,10 @@ export function createCloseSearch(
       positions.some(position => scores.has(position)),
     );
     const reading = distinct([
-      ...answered.map(topic => `“${topic.nameFor(positions)}”`),
+      ...quoted(
+        answered.map(topic => topic.nameFor(positions)),
+        wishes.text,
+      ),
       ...wishes.without.map(({words}) => `no ${words.join(' ')}`),
       ...conditions.map(({label}) => label),
     ]).join(' · ');
@@ -65,7 +85,7 @@ export function createCloseSearch(
       close: {
         activities: positions.map(position => activities[position]),
         reading,
-        terms: distinct(terms),
+        terms: shortest(distinct(terms)),
       },
       leftOut,
     };

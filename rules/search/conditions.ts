@@ -56,7 +56,7 @@ export const CONDITIONS: Record<keyof typeof CONDITION_PHRASES, Condition> = {
   ),
   group: soft(
     '3+ players',
-    ({playersMax}) => playersMax >= 3 && Math.min(playersMax / 6, 1),
+    ({playersMax}) => playersMax >= 3 && Math.min(playersMax / 8, 1),
   ),
   noSetup: soft(
     'no setup',

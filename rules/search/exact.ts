@@ -3,6 +3,7 @@ import type {Activity, Catalogue} from '../activity';
 import {remembered} from './remembered';
 import type {SearchScope} from './search';
 import {
+  ALPHABET,
   FIELD,
   FIELD_BITS,
   indexWords,
@@ -23,13 +24,14 @@ type Hits = {
   wholeWord: Int32Array;
 };
 
-/** What each shortcoming adds to a hit's rank. Each outweighs all those after it. */
-const NOT_IN_TITLE = 16;
-const NOT_FITTING = 8;
-const NOT_ITS_MOMENT = 4;
-const NO_WORD_IN_TITLE = 2;
-const ONLY_A_PREFIX = 1;
+/** How far each merit moves a hit up. Each outweighs all those after it. */
+const ALL_IN_TITLE = 16;
+const FITS = 8;
+const NAMES_ITS_MOMENT = 4;
+const SOME_IN_TITLE = 2;
+const WHOLE_WORDS = 1;
 const RANKS = 32;
+const LAST_RANK = RANKS - 1;
 
 /** Shorter terms, such as "a" and "the", begin a word in too many titles. */
 const TELLING_LENGTH = 4;
@@ -93,6 +95,8 @@ export function createExactSearch(catalogue: Catalogue): ExactSearch {
   const blocks = Math.ceil(activities.length / 32);
   // Each keystroke repeats the words before it.
   const hitsOf = remembered(term => lookUp(term, index, blocks));
+  // A first letter is the costliest term, and every query starts with one.
+  ALPHABET.forEach(hitsOf);
   // Hermes grows an array several times slower than it overwrites one.
   const shelves = Array.from({length: RANKS}, (): Activity[] => []);
 
@@ -102,6 +106,7 @@ export function createExactSearch(catalogue: Catalogue): ExactSearch {
     perTerm: Hits[],
     {allowed, fits}: SearchScope,
   ) {
+    const {clz32} = Math;
     const counts = new Int32Array(RANKS);
     for (let block = 0; block < blocks; block++) {
       let left = -1;
@@ -118,17 +123,21 @@ export function createExactSearch(catalogue: Catalogue): ExactSearch {
         whole &= hits.wholeWord[block];
         partTitle |= terms[i].length >= TELLING_LENGTH ? inTitle : 0;
       }
+      const favored = title | moment | partTitle | whole;
+      const last = block * 32 + 31;
       while (left !== 0) {
         const bit = left & -left;
         left ^= bit;
-        const activity = activities[block * 32 + 31 - Math.clz32(bit)];
+        const activity = activities[last - clz32(bit)];
         if (allowed(activity)) {
-          const rank =
-            (title & bit ? 0 : NOT_IN_TITLE) +
-            (fits(activity) ? 0 : NOT_FITTING) +
-            (moment & bit ? 0 : NOT_ITS_MOMENT) +
-            (partTitle & bit ? 0 : NO_WORD_IN_TITLE) +
-            (whole & bit ? 0 : ONLY_A_PREFIX);
+          let rank = fits(activity) ? LAST_RANK - FITS : LAST_RANK;
+          if (favored & bit) {
+            rank -=
+              (title & bit ? ALL_IN_TITLE : 0) +
+              (moment & bit ? NAMES_ITS_MOMENT : 0) +
+              (partTitle & bit ? SOME_IN_TITLE : 0) +
+              (whole & bit ? WHOLE_WORDS : 0);
+          }
           shelves[rank][counts[rank]++] = activity;
         }
       }

@@ -1,6 +1,6 @@
 import {doubleMetaphone} from 'double-metaphone';
 import {distance} from 'fastest-levenshtein';
-import type {WordIndex} from './wordIndex';
+import {ALPHABET, type WordIndex} from './wordIndex';
 
 /** What an unknown word may have been meant as. The lowest cost wins. */
 type Guess = {words: string[]; cost: number};
@@ -11,11 +11,13 @@ const COST = {
   swapped: 0.8,
   firstLetter: 1.3,
   runTogether: 1.2,
+  plural: 0.2,
   soundsAlike: -0.6,
   suitsNeighbor: -2,
 };
 
-const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+/** By a word's count of sounds. The fewer it has, the more words share them by chance. */
+const SLIPS_BY_SOUNDS = [0, 0, 1, 2];
 
 /** Other spellings of the sound that a word begins with. */
 const SAME_START: Record<string, string[]> = {
@@ -43,7 +45,10 @@ const slipsAllowed = ({length}: string) => Math.min(Math.floor(length / 4), 2);
 
 function misspelled(typed: string, names: WordIndex): Guess[] {
   const [sound] = doubleMetaphone(typed);
-  const allowedBySound = Math.min(typed.length >> 1, 4);
+
+  const allowedBySound =
+    slipsAllowed(typed) &&
+    Math.min(typed.length >> 1, SLIPS_BY_SOUNDS[sound.length] ?? 4);
   const guesses: Guess[] = [];
   for (const start of [typed[0], ...(SAME_START[typed[0]] ?? [])]) {
     const allowed = start === typed[0] ? slipsAllowed(typed) : 0;
@@ -52,7 +57,7 @@ function misspelled(typed: string, names: WordIndex): Guess[] {
         Math.abs(word.length - typed.length) > 2
           ? Infinity
           : distance(typed, word);
-      if (slips <= allowedBySound && doubleMetaphone(word).includes(sound)) {
+      if (slips <= allowedBySound && doubleMetaphone(word)[0] === sound) {
         guesses.push({words: [word], cost: (slips + 1) / 2 + COST.soundsAlike});
       } else if (slips <= allowed) {
         guesses.push({words: [word], cost: slips});
@@ -100,27 +105,64 @@ const finished = (typed: string, names: WordIndex): Guess[] =>
     .startingWith(typed)
     .map(word => ({words: [word], cost: COST.unfinished + word.length / 100}));
 
-type Context = {isLast: boolean; suitsNeighbor(word: string): boolean};
+/** A word that its neighbor expects may be further off: "green lite", "car wsh". */
+function expectedHere(typed: string, expected: ReadonlySet<string>): Guess[] {
+  const [sound] = doubleMetaphone(typed);
+  return [...expected]
+    .map(word => ({words: [word], cost: distance(typed, word)}))
+    .filter(
+      ({words, cost}) =>
+        cost <= typed.length / 3 ||
+        (cost <= 3 && doubleMetaphone(words[0]).includes(sound)),
+    )
+    .map(({words, cost}) => ({words, cost: cost / 2}));
+}
+
+const slipped = (typed: string, names: WordIndex) => [
+  ...misspelled(typed, names),
+  ...mistyped(typed, names),
+];
+
+/** The catalogue may know only the singular: "ryhmes" is a slip from "rhyme". */
+function slippedInAnyNumber(typed: string, names: WordIndex): Guess[] {
+  const guesses = slipped(typed, names);
+  if (!/.{5}s$/.test(typed) || guesses.some(({cost}) => cost <= 1)) {
+    return guesses;
+  }
+  const singular = slipped(typed.slice(0, -1), names);
+  return guesses.concat(
+    singular.map(({words, cost}) => ({words, cost: cost + COST.plural})),
+  );
+}
+
+type Context = {
+  isLast: boolean;
+  /** The words that are known to stand beside this one's neighbors. */
+  expected: ReadonlySet<string>;
+  makeSense(words: readonly string[]): boolean;
+};
 
 /** The known word or words that an unknown one most likely stands for. */
 export function guess(
   typed: string,
   names: WordIndex,
-  {isLast, suitsNeighbor}: Context,
+  {isLast, expected, makeSense}: Context,
 ): string[] | null {
   const parts = separate(typed, names);
   const guesses = [
     ...(isLast ? finished(typed, names) : []),
-    ...misspelled(typed, names),
-    ...mistyped(typed, names),
-    ...(parts ? [{words: parts, cost: COST.runTogether}] : []),
+    ...slippedInAnyNumber(typed, names),
+    ...expectedHere(typed, expected),
+    ...(parts && makeSense(parts)
+      ? [{words: parts, cost: COST.runTogether}]
+      : []),
   ];
   let best: Guess | null = null;
   for (const {words, cost} of guesses) {
     // Between equals, the word that more names use.
     const rarity = 0.2 / names.piecesWith(words[0]).length;
     const total =
-      cost + rarity + (suitsNeighbor(words[0]) ? COST.suitsNeighbor : 0);
+      cost + rarity + (expected.has(words[0]) ? COST.suitsNeighbor : 0);
     if (!best || total < best.cost) {
       best = {words, cost: total};
     }

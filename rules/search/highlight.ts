@@ -31,7 +31,7 @@ function placeWords(text: string, offset: number): PlacedWord[] {
         placed.push(current);
       }
       current.word += letter;
-      current.ends[current.word.length - 1] = end;
+      current.ends.push(...letter.split('').map(() => end));
     }
     start = end;
   }

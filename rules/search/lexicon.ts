@@ -4,7 +4,7 @@ import {CONDITIONS, type Condition} from './conditions';
 import {forMinutes} from './quantities';
 import {CONDITION_PHRASES} from './vocabulary/conditions';
 import {EQUIVALENTS} from './vocabulary/equivalents';
-import {ANYTHING, FILLERS, NEGATIONS} from './vocabulary/fillers';
+import {ANYTHING, FILLERS, MINOR_WORDS, NEGATIONS} from './vocabulary/fillers';
 import {LEFT_OUT, type LeftOut} from './vocabulary/leftOut';
 import {listOf} from './vocabulary/list';
 import {NUMBER_WORDS, SPANS, STAGES} from './vocabulary/quantities';
@@ -16,7 +16,7 @@ import {THEMES, type Theme} from './vocabulary/themes';
 export type Sense = {theme: Theme; nearness: number};
 
 export type Meaning =
-  | {kind: 'filler' | 'anything' | 'negation'}
+  | {kind: 'filler' | 'minor' | 'anything' | 'negation'}
   | {kind: 'ages'; ages: number[]}
   | {kind: 'condition'; condition: Condition}
   | {kind: 'leftOut'; thing: LeftOut}
@@ -51,7 +51,7 @@ function defineConditions(define: Define) {
 
 function defineTopics(define: Define, materials: readonly Material[]) {
   const alias = (words: string, said: string, nearness: number) =>
-    define(said, topic({name: words.split(',')[0], said, words}, nearness));
+    define(said, topic({said, words}, nearness));
   const folded = (names: string[]) =>
     names.map(name => wordsOf(name).join(' ')).join(',');
 
@@ -79,6 +79,9 @@ const keyOf = (phrase: string) => phrase.replaceAll(' ', '');
 
 const withoutPlural = (key: string) =>
   key.length > 3 && key.endsWith('s') ? key.slice(0, -1) : key;
+
+const ARTICLES = ['a', 'an', 'the'];
+const isArticle = (word: string) => ARTICLES.includes(word);
 
 /** Joins the tables. A phrase keeps its first meaning, but may name several topics. */
 export function createLexicon(materials: readonly Material[]): Lexicon {
@@ -108,14 +111,25 @@ export function createLexicon(materials: readonly Material[]): Lexicon {
   define(NEGATIONS, {kind: 'negation'});
   define(ANYTHING, {kind: 'anything'});
   define(FILLERS, {kind: 'filler'});
+  define(MINOR_WORDS, {kind: 'minor'});
   defineTopics(define, materials);
+
+  function lookUp(words: readonly string[]) {
+    const key = words.join('');
+    return meanings.get(key) ?? meanings.get(withoutPlural(key));
+  }
+  const withOtherArticle = (words: readonly string[]) =>
+    ARTICLES.map(article =>
+      lookUp(words.map(word => (isArticle(word) ? article : word))),
+    ).find(Boolean);
 
   return {
     phrases,
-    meaningOf(words) {
-      const key = words.join('');
-      return meanings.get(key) ?? meanings.get(withoutPlural(key));
-    },
+    meaningOf: words =>
+      lookUp(words) ??
+      (words.slice(1, -1).some(isArticle)
+        ? withOtherArticle(words)
+        : undefined),
   };
 }
 

@@ -3,6 +3,8 @@ import {firm, soft, type Condition} from './conditions';
 import {listOf} from './vocabulary/list';
 import {BOUNDS, NUMBER_WORDS, UNITS} from './vocabulary/quantities';
 
+export type Quantities = {ages: number[]; times: Condition[]};
+
 type Bound = keyof typeof BOUNDS;
 type Unit = keyof typeof UNITS;
 
@@ -78,7 +80,7 @@ const valueOf = (amount: string) =>
     .map(word => (word === 'half' ? 0.5 : (NUMBER_WORDS[word] ?? Number(word))))
     .reduce((sum, value) => sum + (value || 0), 0);
 
-export const isNumber = (word: string) =>
+const isNumber = (word: string) =>
   typeof NUMBER_WORDS[word] === 'number' || /^\d+$/.test(word);
 
 /** People round minutes to fives, so "18m" is an age and "20m" a time. */
@@ -124,5 +126,5 @@ export function takeQuantities(words: readonly string[]) {
   const rest = words.some(isNumber)
     ? text.replace(QUANTITY, take).split(' ').filter(Boolean)
     : words;
-  return {ages, times, rest};
+  return {quantities: {ages, times}, rest};
 }

@@ -25,7 +25,13 @@ type Candidate = {
 const GROUP_SIZE = 8;
 /** A match scoring less than this share of the best is a different thing. */
 const SHARE_OF_BEST = 0.55;
-const WEIGHT = {condition: 0.4, hint: 0.2, supply: -0.01, spread: 0.02};
+const WEIGHT = {
+  condition: 0.4,
+  hint: 0.2,
+  outdoorOnly: -0.03,
+  supply: -0.01,
+  spread: 0.02,
+};
 const GOLDEN_RATIO = 0.618034;
 
 const orAll = <T>(some: T[], all: T[]) => (some.length > 0 ? some : all);
@@ -62,13 +68,14 @@ function narrow(all: Candidate[], conditions: readonly Condition[]) {
   return {candidates, kept};
 }
 
-/** Between equals: fewer things to fetch, and a spread over the catalogue. */
+/** Between equals: what can start here and now, and a spread over the catalogue. */
 function bonusOf(
   {activity, position}: Candidate,
   conditions: readonly Condition[],
   hints: readonly Scores[],
 ) {
   let bonus =
+    (activity.setting === 'outdoor' ? WEIGHT.outdoorOnly : 0) +
     WEIGHT.supply * activity.supplies.length +
     WEIGHT.spread * ((position * GOLDEN_RATIO) % 1);
   for (let i = 0; i < conditions.length; i++) {

@@ -1,105 +1,21 @@
 import {fold, wordsOf} from '../../utils/fold';
-import {CONDITIONS, soft, type Condition} from './conditions';
 import type {Dictionary} from './dictionary';
 import type {Lexicon, Meaning} from './lexicon';
 import {picturesIn, wordsForPicture} from './pictures';
-import {forAges, spaceNumbers, takeQuantities} from './quantities';
+import {spaceNumbers, takeQuantities} from './quantities';
 import {createSpeller} from './spelling';
-import type {Topic} from './topics';
-import type {LeftOut} from './vocabulary/leftOut';
-
-/** What a query asks for. */
-export type Wishes = {
-  topics: Topic[];
-  conditions: Condition[];
-  /** Topics that were ruled out, as in "no paint". */
-  without: Topic[];
-  /** The words that named a condition. Activities that use them too come first. */
-  hints: string[][];
-  leftOut: string | null;
-  /** Some words meant nothing to us, so a faint match is not to be trusted. */
-  doubtful: boolean;
-};
-
-/** A word we don't know has no meaning. */
-type Phrase = {words: string[]; meaning?: Meaning; picture?: string};
+import {wishesOf, type Phrase, type Wishes} from './wishes';
+import {FIELD} from './wordIndex';
 
 const LONGEST_PHRASE = 6;
 /** More words than this are a pasted page, and the rest go unread. */
 const MOST_WORDS = 24;
 const PLAIN_WORD: Meaning = {kind: 'topic', senses: []};
 
-function insteadOf({said, instead}: LeftOut): Topic {
-  const theme = {name: instead.split(',')[0], said, words: instead};
-  return {words: [], senses: [{theme, nearness: 1}]};
-}
-
-const opposite = ({label, degree}: Condition) =>
-  soft(`not ${label}`, activity => degree(activity) < 0.5);
-
-function addWish(
-  wishes: Wishes,
-  {words, meaning, picture}: Phrase,
-  negated: boolean,
-) {
-  if (meaning?.kind === 'topic') {
-    wishes[negated ? 'without' : 'topics'].push({
-      words,
-      senses: meaning.senses,
-      picture,
-    });
-  } else if (meaning?.kind === 'condition') {
-    const {condition} = meaning;
-    // "Not tired at bedtime" and "hates the bath" rule no moment out.
-    if (negated && !condition.firm) {
-      wishes.conditions.push(opposite(condition));
-    } else if (!wishes.conditions.includes(condition)) {
-      wishes.conditions.push(condition);
-      wishes.hints.push(words);
-    }
-  } else if (meaning?.kind === 'leftOut' && !negated && !wishes.leftOut) {
-    wishes.leftOut = meaning.thing.why;
-    wishes.topics.push(insteadOf(meaning.thing));
-    wishes.hints.push(words);
-  }
-}
-
-function wishesOf(
-  phrases: readonly Phrase[],
-  years: number[],
-  times: Condition[],
-): Wishes {
-  const ages = years.concat(
-    phrases.flatMap(({meaning}) =>
-      meaning?.kind === 'ages' ? meaning.ages : [],
-    ),
-  );
-  const wishes: Wishes = {
-    topics: [],
-    conditions: ages.length > 0 ? [forAges(ages), ...times] : times,
-    without: [],
-    hints: [],
-    leftOut: null,
-    doubtful: phrases.some(({meaning}) => !meaning),
-  };
-  let negated = false;
-  phrases.forEach((phrase, i) => {
-    addWish(wishes, phrase, negated);
-    const kind = phrase.meaning?.kind;
-    // A negation reaches over fillers, and over the "or" of "no glue or paint".
-    const carriesOn = kind === 'filler' || phrases[i + 1]?.words[0] === 'or';
-    negated = kind === 'negation' || (negated && carriesOn);
-  });
-  const isOpen = wishes.topics.length + wishes.conditions.length === 0;
-  if (
-    isOpen &&
-    !wishes.doubtful &&
-    phrases.some(({meaning}) => meaning?.kind === 'anything')
-  ) {
-    wishes.conditions.push(CONDITIONS.easy, CONDITIONS.noSetup);
-  }
-  return wishes;
-}
+const saysWhat = ({meaning}: Phrase) =>
+  meaning?.kind === 'topic' ||
+  meaning?.kind === 'condition' ||
+  meaning?.kind === 'leftOut';
 
 export function createReader(dictionary: Dictionary, lexicon: Lexicon) {
   const {names, formsOf} = dictionary;
@@ -153,12 +69,25 @@ export function createReader(dictionary: Dictionary, lexicon: Lexicon) {
     return {words, meaning: lexicon.meaningOf(words) ?? PLAIN_WORD, picture};
   }
 
+  /** A misspelled title is that game, even "Doctor's Office", which reads as a place. */
+  const isTitle = (words: readonly string[]) =>
+    words.length > 1 &&
+    names
+      .piecesWith(words[0])
+      .some(name => name.words.join() === words.join()) &&
+    [...dictionary.fieldsWith(words).values()].some(
+      fields => fields & FIELD.title,
+    );
+
   /** Null when too little of the query makes sense. */
   return function read(query: string): Wishes | null {
     const {words, guesses} = respell(
       wordsOf(spaceNumbers(fold(query))).slice(0, MOST_WORDS),
     );
-    const {ages, times, rest} = takeQuantities(words);
+    if (guesses > 0 && isTitle(words)) {
+      return wishesOf([{words, meaning: PLAIN_WORD}], {ages: [], times: []});
+    }
+    const {quantities, rest} = takeQuantities(words);
     // One or two stray letters are a word that is still being typed.
     const phrases = phrasesOf(rest).filter(
       ({words: [word], meaning}) =>
@@ -168,14 +97,10 @@ export function createReader(dictionary: Dictionary, lexicon: Lexicon) {
     if (unknown + guesses / 2 > words.length - unknown) {
       return null;
     }
-    const wishes = wishesOf(phrases, ages, [...times]);
     // Beside words that say what is wanted, an emoji is only decoration.
-    const pictures =
-      wishes.topics.length + wishes.hints.length > 0
-        ? []
-        : [...new Set(picturesIn(query))].slice(0, MOST_WORDS);
-    return pictures.length > 0
-      ? wishesOf([...phrases, ...pictures.map(phraseOfPicture)], ages, times)
-      : wishes;
+    const pictures = phrases.some(saysWhat)
+      ? []
+      : [...new Set(picturesIn(query))].slice(0, MOST_WORDS);
+    return wishesOf([...phrases, ...pictures.map(phraseOfPicture)], quantities);
   };
 }

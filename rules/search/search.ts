@@ -34,6 +34,23 @@ export function createSearch(catalogue: Catalogue) {
   const closeSearch = () =>
     (builtClose ??= createCloseSearch(catalogue, exactSearch().index));
 
+  function closeTo(
+    query: string,
+    terms: string[],
+    exact: Activity[],
+    scope: SearchScope,
+  ) {
+    const isFew = exact.length < ENOUGH_EXACT;
+    const namesLeftOut = mayNameLeftOut(terms);
+    if (!isFew && !namesLeftOut) {
+      return NOTHING_CLOSE;
+    }
+    const found = closeSearch()(query, scope, exact);
+    // "Pea" on its way to "peace" has hits, and is no cause for a line on peanuts.
+    const stands = found.leftOut ? namesLeftOut || exact.length === 0 : isFew;
+    return stands ? found : NOTHING_CLOSE;
+  }
+
   return {
     prepare(): void {
       closeSearch();
@@ -47,13 +64,7 @@ export function createSearch(catalogue: Catalogue) {
         return null;
       }
       const exact = terms.length > 0 ? exactSearch().find(terms, scope) : [];
-      const isFew = exact.length < ENOUGH_EXACT;
-      const near =
-        isFew || mayNameLeftOut(terms)
-          ? closeSearch()(query, scope, exact)
-          : NOTHING_CLOSE;
-      const {close, leftOut} = isFew || near.leftOut ? near : NOTHING_CLOSE;
-      return {exact, terms, close, leftOut};
+      return {exact, terms, ...closeTo(query, terms, exact, scope)};
     },
   };
 }

@@ -2,10 +2,18 @@ import type {Dictionary} from './dictionary';
 import {guess} from './guess';
 import type {Lexicon} from './lexicon';
 import {listOf} from './vocabulary/list';
-import {SOUND_ALIKES} from './vocabulary/synonyms';
+import {SOUND_ALIKES, US_WORDS} from './vocabulary/spellings';
 
 /** Only English words of a plausible length are worth a guess. */
 const GUESSABLE = /^[a-z]{3,24}$/;
+
+/** What a table holds for a word, or for its singular, made plural again. */
+function lookUp(word: string, table: ReadonlyMap<string, string[]>): string[] {
+  const singular = word.endsWith('s')
+    ? table.get(word.slice(0, -1))
+    : undefined;
+  return table.get(word) ?? singular?.map(found => `${found}s`) ?? [];
+}
 
 export function createSpeller(dictionary: Dictionary, lexicon: Lexicon) {
   const {names, formsOf} = dictionary;
@@ -15,38 +23,57 @@ export function createSpeller(dictionary: Dictionary, lexicon: Lexicon) {
     ),
   );
 
+  const usWords = new Map(
+    Object.entries(US_WORDS).map(([british, us]) => [british, [us]]),
+  );
+
   const isKnown = (word: string) =>
     lexicon.meaningOf([word]) !== undefined || formsOf(word).length > 0;
 
-  /** Whether some title, keyword or phrase has the two words side by side. */
-  function goTogether(first?: string, second?: string): boolean {
-    if (!first || !second) {
-      return false;
+  const isFiller = (word: string) =>
+    lexicon.meaningOf([word])?.kind === 'filler';
+
+  /** The words that some title, keyword or phrase has just before (-1) or after (1) this one. */
+  const beside = (word: string | undefined, side: -1 | 1): string[] =>
+    !word || isFiller(word)
+      ? []
+      : formsOf(word)
+          .flatMap(form =>
+            names
+              .piecesWith(form)
+              .map(({words}) => words[words.indexOf(form) + side]),
+          )
+          .filter(Boolean);
+
+  const goTogether = (first: string, second: string) =>
+    beside(first, 1).some(word => formsOf(second).includes(word));
+
+  /** "Simon says" and "bath games" do, and "bit coin" doesn't. */
+  const makeSense = (words: readonly string[]) =>
+    goTogether(words[0], words[1]) ||
+    words.some(word => lexicon.meaningOf([word])?.kind === 'anything') ||
+    words.every(word => lexicon.meaningOf([word]));
+
+  /** The first word, rejoined if it was typed apart, as in "hop scotch" or "card bored". */
+  function firstWord([first, second, third]: readonly string[]): [
+    word: string,
+    parts: number,
+  ] {
+    // "A round" and "for t" are two words, whatever they spell together.
+    if (first.length < 3 || !second || second.length < 2) {
+      return [first, 1];
     }
-    const seconds = formsOf(second);
-    return formsOf(first).some(form =>
-      names
-        .piecesWith(form)
-        .some(({words}) => seconds.includes(words[words.indexOf(form) + 1])),
-    );
-  }
-
-  /** How many of the words are one word typed apart, as in "hop scotch". */
-  function splitLength(words: readonly string[]): number {
-    const isSplit = (count: number) =>
-      count <= words.length &&
-      // "A round" and "for t" are two words, whatever they spell together.
-      words[0].length > 2 &&
-      words[count - 1].length > 1 &&
-      formsOf(words.slice(0, count).join('')).length > 0 &&
-      !goTogether(words[0], words[1]);
-    return [3, 2].find(isSplit) ?? 1;
-  }
-
-  function alikesOf(word: string): string[] {
-    const plural = !soundAlikes.has(word) && word.endsWith('s');
-    const group = soundAlikes.get(plural ? word.slice(0, -1) : word) ?? [];
-    return plural ? group.map(alike => `${alike}s`) : group;
+    if (
+      third &&
+      formsOf(first + second + third).length > 0 &&
+      !goTogether(first, second)
+    ) {
+      return [first + second + third, 3];
+    }
+    const joined = [second, ...lookUp(second, soundAlikes)]
+      .map(end => first + end)
+      .find(word => formsOf(word).length > 0);
+    return joined && !goTogether(first, second) ? [joined, 2] : [first, 1];
   }
 
   /** Turns typed words into known ones where it can, and counts its guesses. */
@@ -54,23 +81,29 @@ export function createSpeller(dictionary: Dictionary, lexicon: Lexicon) {
     const words: string[] = [];
     let guesses = 0;
     for (let next = 0; next < typed.length;) {
-      const start = next;
-      next += splitLength(typed.slice(start, start + 3));
-      const word = typed.slice(start, next).join('');
-      const [before, after] = [words[words.length - 1], typed[next]];
-      const suitsNeighbor = (meant: string) =>
-        goTogether(before, meant) || goTogether(meant, after);
-
-      const alike = alikesOf(word).find(suitsNeighbor);
-      if (alike && !suitsNeighbor(word)) {
-        words.push(alike);
-      } else if (isKnown(word) || !GUESSABLE.test(word)) {
+      const [joined, parts] = firstWord(typed.slice(next));
+      next += parts;
+      const [word = joined] = lookUp(joined, usWords);
+      const alikes = lookUp(word, soundAlikes);
+      const needsGuess = !isKnown(word) && GUESSABLE.test(word);
+      if (!needsGuess && alikes.length === 0) {
         words.push(word);
-      } else {
-        const meant = guess(word, names, {isLast: !after, suitsNeighbor});
-        words.push(...(meant ?? [word]));
-        guesses += meant ? 1 : 0;
+        continue;
       }
+      const expected = new Set([
+        ...beside(words[words.length - 1], 1),
+        ...beside(typed[next], -1),
+      ]);
+      const suited = [word, ...alikes].find(alike =>
+        formsOf(alike).some(form => expected.has(form)),
+      );
+      const isLast = next === typed.length;
+      const guessed =
+        needsGuess && !suited
+          ? guess(word, names, {isLast, expected, makeSense})
+          : null;
+      words.push(...(guessed ?? [suited ?? word]));
+      guesses += guessed ? 1 : 0;
     }
     return {words, guesses};
   };

@@ -1,3 +1,4 @@
+import {closest} from 'fastest-levenshtein';
 import type {Activity} from '../activity';
 import type {Dictionary} from './dictionary';
 import type {Sense} from './lexicon';
@@ -81,7 +82,7 @@ export function matchTopic(
   activities: readonly Activity[],
   dictionary: Dictionary,
 ): Match {
-  const {words, senses, picture} = topic;
+  const {senses, picture} = topic;
   const scores = new Map<number, number>();
   const add = (position: number, score: number) => {
     if (score > 0) {
@@ -118,23 +119,33 @@ export function matchTopic(
     );
   }
 
-  function finds(phrase: string[], shown: readonly number[]) {
-    const found = dictionary.fieldsWithForms(phrase);
-    return shown.filter(position => found.has(position)).length;
+  function countFound(
+    phrase: string,
+    shown: readonly number[],
+    fields = FIELD_MASK,
+  ) {
+    const found = dictionary.fieldsWithForms(phrase.split(' '));
+    return shown.filter(position => (found.get(position) ?? 0) & fields).length;
+  }
+
+  /** The words as typed if the cards show them, or else the phrase they show most. */
+  function mostSeen(shown: readonly number[]): string | undefined {
+    const all = [...phrases.keys()];
+    const counts = all.map(phrase => countFound(phrase, shown, ~FIELD.keyword));
+    const best = all[counts[0] > 0 ? 0 : counts.indexOf(Math.max(...counts))];
+    // "Danceing" finds its stem without being respelled.
+    return best?.replace(
+      /\S+/g,
+      word => closest(word, dictionary.formsOf(word)) ?? word,
+    );
   }
 
   return {
     scores,
-    nameFor(shown) {
-      const asTyped =
-        words.length > 0 &&
-        (senses.length === 0 || finds(words, shown) > shown.length / 2);
-      return asTyped ? words.join(' ') : (senses[0]?.theme.name ?? picture);
-    },
+    nameFor: shown => senses[0]?.theme.name ?? mostSeen(shown) ?? picture ?? '',
     termsFor: shown =>
       [...phrases.keys()]
-        .map(phrase => phrase.split(' '))
-        .filter(phrase => finds(phrase, shown) > 0)
-        .flat(),
+        .filter(phrase => countFound(phrase, shown) > 0)
+        .flatMap(phrase => phrase.split(' ')),
   };
 }

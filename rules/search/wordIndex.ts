@@ -16,6 +16,8 @@ export const FIELD = {
 export const FIELD_BITS = 8;
 export const FIELD_MASK = (1 << FIELD_BITS) - 1;
 
+export const ALPHABET = [...'abcdefghijklmnopqrstuvwxyz'];
+
 /** A distinct run of text, and every place where it stands. */
 export type Piece = {words: string[]; places: number[]};
 

@@ -31,6 +31,7 @@ export const EMOJI: Record<string, string> = {
   draw: '✏🖍📝',
   duck: '🦆',
   energy: '⚡🏃',
+  family: '👪👨👩',
   farm: '🐮🐄🐷🐖🐑🐔🐴🐎🐐',
   feelings: '😀😃😊🙂😢😭🤗❤💕🥰',
   firefighter: '🚒',

@@ -11,7 +11,7 @@ export const LEFT_OUT: LeftOut[] = [
   {
     said: 'balloon, balloon animal, balloon tennis, balloon volleyball',
     why: 'We leave out balloons because a burst one can choke a child under 8. A soft ball or bubbles bring the same fun.',
-    instead: 'soft ball, keepy uppy, volleyball, bubble',
+    instead: 'soft ball, keepy uppy, volleyball, bubble mix',
   },
   {
     said: 'water balloon, water bomb',
@@ -27,8 +27,8 @@ export const LEFT_OUT: LeftOut[] = [
   {
     said: `slime, fluffy slime, borax, boric acid, gak, flubber, liquid starch,
       contact lens solution`,
-    why: 'We leave out slime because the borax that sets it isn’t safe for young children. Kitchen goo is just as squishy.',
-    instead: 'oobleck, playdough, yogurt, finger paint, foam',
+    why: 'We leave out slime because the borax that sets it isn’t safe for young children. Other goo is just as squishy.',
+    instead: 'oobleck, cornstarch, playdough, messy play, soap foam',
   },
   {
     said: 'magnet, magnetic, magnetism, magnetic tile, fridge magnet',
@@ -38,7 +38,7 @@ export const LEFT_OUT: LeftOut[] = [
   {
     said: 'salt dough, salt clay',
     why: 'We leave out salt dough because a few bites hold enough salt to harm a child. There are gentler things to squeeze and print.',
-    instead: 'playdough, handprint, finger paint',
+    instead: 'playdough, handprint, finger paint, sculpture',
   },
   {
     said: `homemade playdough, homemade play doh, playdough recipe,
@@ -52,18 +52,18 @@ export const LEFT_OUT: LeftOut[] = [
     said: `shaving foam, shaving cream, shave foam, shave cream, shaving gel,
       puffy paint`,
     why: 'We leave out shaving foam because it stings eyes and upsets tummies. There are gentler ways to swirl and smear.',
-    instead: 'foam, yogurt, finger paint, bubble',
+    instead: 'soap foam, messy play, finger paint, oobleck',
   },
   {
     said: 'glitter, glitter jar, glitter bottle',
     why: 'We leave out loose glitter because it can scratch little eyes. Paint and collage make just as bright a picture.',
-    instead: 'paint, collage, foil, sticker',
+    instead: 'paint, collage, sticker',
   },
   {
     said: `trampoline, trampolining, jump on the bed, bed jumping,
       jump on the couch, jump on the sofa`,
     why: 'We leave out trampolines and bed bouncing because falls are so common. Our jumping stays on the floor.',
-    instead: 'jump, bounce, hop',
+    instead: 'jump, bounce, hop, running and jumping',
   },
   {
     said: `stair, staircase, stair slide, balcony, climb furniture,
@@ -109,7 +109,7 @@ export const LEFT_OUT: LeftOut[] = [
   {
     said: 'marble, marble run',
     why: 'We leave out marbles because they are just the size to choke a small child. Bigger things roll just as well.',
-    instead: 'ramp, pom pom drop, roll ball',
+    instead: 'ramp, pom pom drop, bowling, maze, golf',
   },
   {
     said: `marshmallow, hard candy, jelly cube, whole nut, peanut,
@@ -142,8 +142,8 @@ export const LEFT_OUT: LeftOut[] = [
     instead: 'experimenting, volcano, foam',
   },
   {
-    said: `forage, foraging, wild berry, wild berries, berry picking, mushroom,
-      toadstool`,
+    said: `forage, foraging, wild berry, wild berries, berry picking,
+      wild mushroom, pick mushroom, mushroom hunt`,
     why: 'We leave out picking wild food because poisonous kinds look like safe ones. There is lots to find just by looking.',
     instead: 'nature, scavenger hunt',
   },

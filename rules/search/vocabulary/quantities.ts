@@ -91,6 +91,12 @@ export const SPANS: {
   {minutes: 15, said: 'quarter of an hour, quarter hour'},
   {minutes: 30, said: 'half an hour, half hour, half a hour'},
   {minutes: 60, said: 'hour, an hour'},
+  {minutes: 90, said: 'hour and a half, an hour and a half'},
+  {
+    minutes: 60,
+    bound: 'over',
+    said: 'over an hour, more than an hour, at least an hour',
+  },
   {
     minutes: 30,
     bound: 'over',
@@ -100,7 +106,7 @@ export const SPANS: {
   {
     minutes: 45,
     bound: 'over',
-    said: `all day, all morning, all afternoon, whole day, whole morning,
+    said: `takes all day, all morning, all afternoon, whole day, whole morning,
       whole afternoon, few hour, couple of hour, big project`,
   },
 ];

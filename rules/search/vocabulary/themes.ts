@@ -3,7 +3,7 @@ import type {Activity} from '../../activity';
 
 export type Theme = {
   /** Shown to the parent. */
-  name: string;
+  name?: string;
   said: string;
   /** Words, skills, a category or a moment that put an activity in the theme. */
   words?: string;
@@ -22,7 +22,8 @@ export const THEMES: Theme[] = [
   {
     name: 'wild animals',
     said: `zoo, jungle, safari, wild animal, lion, tiger, monkey, elephant,
-      giraffe, zebra, hippo, gorilla, panda`,
+      giraffe, zebra, hippo, gorilla, panda, frog, snake, turtle, crocodile,
+      penguin, kangaroo`,
     words: 'zoo, jungle, animal, lion, elephant, monkey',
   },
   {
@@ -38,7 +39,7 @@ export const THEMES: Theme[] = [
   {
     name: 'bugs',
     said: `bug, minibeast, insect, creepy crawly, creepy crawlies, beetle,
-      ladybug, ladybird, caterpillar, bee, spider, slug`,
+      ladybug, caterpillar, bee, spider, slug`,
     words: 'minibeast, bug, insect, worm, snail, spider, butterfly',
   },
   {
@@ -189,6 +190,7 @@ export const THEMES: Theme[] = [
       play fighting, heavy work`,
     words: 'roughhousing, wrestle, tumble, tug, push',
   },
+  {name: 'camping', said: 'camping, campout', words: 'fort, stars, flashlight'},
   {name: 'colors', said: 'rainbow, color recognition', words: 'color'},
   {
     name: 'the dark',
