@@ -2,7 +2,7 @@ id: ampe
 title: Ampe
 emoji: 👏
 summary: Clap, jump and shoot out a foot in this quick-fire game from Ghana.
-description: Ampe, said AM-pay, is a guessing game played with the legs. You both land with one foot forward, and a glance down tells you who scored.
+description: Ampe is a guessing game played with the legs. You both land with one foot forward, and a glance down tells you who scored.
 ageMin: 6
 ageMax: 7
 durationMin: 10
@@ -23,7 +23,7 @@ hazards: [W-space]
 steps:
   - Face your child from two big steps away, so your feet cannot meet.
   - Practice the beat together. Clap and jump once, then clap and jump again, landing with one foot pushed forward.
-  - Look at the two front feet. If they point straight at each other, like a reflection, your child scores.
+  - Look at the two front feet. If they are on the same side, like a reflection, your child scores.
   - Take the point yourself if the feet are on opposite sides. Go right into the next jump.
   - Play to ten, then trade scoring rules or bring in the next player.
 say:

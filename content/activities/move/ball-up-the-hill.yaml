@@ -27,11 +27,11 @@ steps:
   - Find a gentle slope with short grass. Kneel at the bottom with your child in front of you, facing uphill.
   - Roll the ball about three steps up. Open your arms around theirs and trap it together when it returns.
   - Let them shove or throw it next. When it gets past you both, crawl or toddle after it.
-  - Carry it to the top together for one last, long roll, and follow it down.
+  - Carry it to the top together for one last, long roll, and wave as it goes.
 say:
   - Up, up, up.
   - It's coming back!
-  - Stop it!
+  - Got it!
 easier: Keep them on your lap and do the uphill push yourself.
 harder: Have them kick it up the slope and stop it with one foot.
 olderChild: Stand partway up and try to stop the ball at its very highest point, then let it go.

@@ -2,7 +2,7 @@ id: big-goal-little-goal-soccer
 title: Big Goal, Little Goal Soccer
 emoji: ⚽
 summary: A one-on-one match where the goal shrinks each time you score in it.
-description: Your child shoots at a huge goal, and you shoot at a tiny one. The posts keep moving, so the match stays close and you can both really try.
+description: Your child shoots at a huge goal, and you shoot at a small one. The posts keep moving, so the match stays close and you can both really try.
 ageMin: 4
 ageMax: 7
 durationMin: 20
@@ -27,10 +27,10 @@ supplies:
 hazards: [W-sun]
 safetyNote: Play on grass far from traffic. Keep the ball low, with no headers or sliding tackles.
 steps:
-  - Mark two goals, 12 big steps apart. Make your child's target four steps wide and yours just one.
+  - Mark two goals, 12 big steps apart. Your child shoots at one four steps wide, and you at one half that size.
   - Warm up by letting them dribble the whole way with little taps and shoot.
   - Kick off from the middle, feet only. Your child may run, but you may only walk.
-  - Move the posts one shoe length closer after each goal scored between them. The scorer performs a celebration.
+  - Shrink a goal by one shoe length whenever someone scores in it. The scorer does a victory dance.
   - Wrap up with three penalty kicks each, and a handshake.
 say:
   - Little taps keep it close.

@@ -5,7 +5,7 @@ summary: Stand up empty bottles in a hallway and roll for a strike.
 description: Empty bottles go down with a huge clatter and do no harm. The hallway walls act as bumpers, so nearly every roll hits something.
 ageMin: 2
 ageMax: 6
-durationMin: 15
+durationMin: 10
 setupMin: 2
 difficulty: easy
 setting: indoor
@@ -20,16 +20,16 @@ benefits:
   - Seeing what fell and what stayed gives small numbers a meaning.
 supplies:
   - materialId: plastic-bottles
-    label: 6 empty plastic bottles, with caps and rings removed
+    label: 6 empty plastic bottles, with the caps put away
     alternatives: [cardboard-tubes, plastic-cups]
   - materialId: soft-ball
     label: A large soft ball
 hazards: [W-space]
 steps:
-  - Stand the bottles in a tight triangle at the end of a hallway, or in front of a wall.
+  - Stand the bottles in a tight triangle at the end of a hallway or by a wall. If you have cups, stack a pyramid.
   - Take your child three big steps back. Show them how to squat and roll the ball with both hands.
   - Let them keep rolling until every bottle is down. Say how many are left each time.
-  - Have them stand the bottles up in any shape they like, such as a row or a ring.
+  - Help them set up again in any shape they like, such as a row or a ring.
   - End with one roll from very close, for a sure strike.
 say:
   - Crash! Only two still standing.

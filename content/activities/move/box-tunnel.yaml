@@ -24,7 +24,7 @@ supplies:
 hazards: [W-space]
 safetyNote: Strip off staples, labels and packing first, and stop any chewing on the edges.
 steps:
-  - Open both ends of the box and tuck the flaps inside. Lay it along a wall and steady it with one hand.
+  - Open both ends of the box and fold the flaps back. Hold it against a wall with one hand, so it keeps its shape.
   - Set your child at one opening. Lean down to the other and call their name.
   - Greet them with a cheer as they come out, then switch ends for the trip back.
   - Patter your fingers on the roof like rain for a few trips. Catch them in a hug on the last one.

@@ -20,17 +20,17 @@ benefits:
   - Getting from the floor to a run and back makes a nimble mover.
 supplies: []
 hazards: [W-space]
-safetyNote: Wait until your child is all the way out before the bridge comes down.
+safetyNote: Look to see that everyone is clear before you change shape.
 steps:
-  - Get on your hands and knees and call bridge. Have your child wriggle under your tummy.
-  - Curl up tight and call boulder. They run one full circle around you.
-  - Switch shapes in any order. Let the bridge tremble for five counts, then flop flat just after they escape.
+  - Get on your hands and knees and call "bridge." Have your child wriggle under your tummy.
+  - Sit back on your heels once they are out, curl up and call "boulder." They run one full circle around you.
+  - Switch shapes in any order. Let the bridge creak and tremble while they hurry through, but always stay up.
   - Trade jobs. Send your arm through their bridge like a boat, and crawl around their boulder.
-  - End as two bridges side by side, and sink down together.
+  - End as two boulders side by side, catching your breath.
 say:
   - Hurry, this bridge is getting creaky!
   - You made it just in time.
 easier: Build only bridges, and keep them up as long as it takes.
 harder: Change shape without a word, so they have to watch.
-olderChild: Make a second bridge on your hands and feet, and hold it until the little one is through.
+olderChild: Stand with your legs wide as a toll bridge, and charge the little one a high five to crawl through.
 keywords: [over and under, body shapes, crawling, rainy day]

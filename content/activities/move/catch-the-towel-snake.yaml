@@ -24,9 +24,9 @@ supplies:
 hazards: [W-space]
 safetyNote: Drop your end the moment a hand or foot lands on the towel, so nobody gets tugged over.
 steps:
-  - Hold the towel by one corner and let the rest trail on the floor. Twitch it near your child and hiss.
+  - Hold the towel by one corner and trail it on carpet or grass, where it will not skid. Twitch it near your child and hiss.
   - Slide it two steps away as they come for it. Let it rest until they nearly arrive, then slide again.
-  - Let them slap or stomp the tail on the third try. Drop it and blow a raspberry.
+  - Let it lie still on the third try, so they can slap or stomp the tail. Blow a raspberry when they do.
   - Wake the snake for more chases, in loops and zigzags. Coil it up for a nap when you are done.
 say:
   - Ssss!

@@ -27,7 +27,7 @@ steps:
   - Lob it underhand toward their tummy, and have them send it back.
   - Fumble one yourself to show the rule. One drop means one knee down, the next means both, and the third means sit.
   - Rise one level with every catch. A wild throw counts against nobody.
-  - Play until you are both standing and have made five catches running.
+  - Play until you are both standing and have made five catches in a row.
 say:
   - Oops! Down on one knee I go.
   - You watched it all the way in.

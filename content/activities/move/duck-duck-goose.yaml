@@ -22,12 +22,12 @@ supplies: []
 hazards: [W-space]
 steps:
   - Seat the players in a wide ring, with room to run around the outside. Be the first picker yourself.
-  - Stroll behind them, touching each head lightly and saying duck. After a while, say goose instead.
+  - Stroll behind them, touching each head lightly and saying "duck." After a while, say "goose" instead.
   - Run around the ring with the goose after you, and try to sit in their empty spot. If they tag you first, honk loudly.
   - Make the goose the new picker either way. Stop when everyone has picked three times.
 say:
   - Duck, duck, duck, goat! Fooled you.
-  - You're the goose! Up you get!
+  - You're the goose! Run, run!
 easier: Waddle instead of running, and point the goose the right way around.
 harder: Send the goose around the opposite way, with a stop to shake hands when the runners meet.
 olderChild: null

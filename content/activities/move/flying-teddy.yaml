@@ -29,7 +29,7 @@ safetyNote: Flick upward, never toward yourself, so the towel does not jerk your
 steps:
   - Kneel and hold two corners of the towel. Give your child the other end and lay the teddy in the dip.
   - Jiggle it gently to warm up the pilot.
-  - Lower the towel together, count down from three and raise it fast. Shuffle about to catch the teddy.
+  - Lower the towel together, count down from three and raise it fast. Try to catch the teddy in it again.
   - Send your child running to the rescue after each crash, then launch a bit higher.
   - Bring the pilot in to land by lowering the towel slowly to the floor.
 say:

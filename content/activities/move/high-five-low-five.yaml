@@ -31,6 +31,6 @@ say:
   - Up high! Down low!
   - You stretched so far without a step.
 easier: Keep your palm close and still until they have tapped it.
-harder: Ask for an elbow five, a knee five and a toe five.
+harder: Unstick one foot, and ask for a knee five and a toe five.
 olderChild: Take every other five while standing on one leg.
 keywords: [queue, waiting in line, stretching, hand games]

@@ -23,12 +23,12 @@ supplies:
   - materialId: chalk
     label: A piece of chalk
   - materialId: stones
-    label: A flat stone for each player
+    label: A flat stone or a balled-up sock for each player
     alternatives: [socks]
 hazards: [W-sun]
 safetyNote: Draw on dry paving in a playground or patio, where no cars can come.
 steps:
-  - Draw a ladder of squares, each twice as long as your child's shoe. Number the rows 1, 2, 3, 4-5, 6, 7-8, 9 and 10.
+  - Draw a path of ten numbered squares, each twice your child's shoe length. Put 4 and 5 side by side, and 7 and 8 too.
   - Have your child toss the stone into square 1.
   - Send them hopping over that square and on up. They put one foot in single squares and both feet down at the pairs.
   - Have them turn at 10 and hop back, stopping to pick up the stone on the way.

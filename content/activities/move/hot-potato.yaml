@@ -25,9 +25,9 @@ supplies:
 hazards: [W-space]
 steps:
   - Sit facing each other, or in a ring. Juggle the ball from palm to palm and yelp that it is scorching.
-  - Close your eyes and hum any tune. Have your child press the potato into your hands, and pass it straight on.
-  - Stop humming suddenly, sometimes after three seconds and sometimes after twenty. Whoever has it runs once around the group, flapping their fingers.
-  - Open your eyes, move apart and lob it into each other's laps. Let your child hum now.
+  - Hum any tune and hand the potato to your child. Pass it back and forth as fast as you can.
+  - Stop humming suddenly, sometimes after three seconds and sometimes after twenty. Whoever has it runs a lap, flapping their fingers.
+  - Move apart and lob it into each other's laps. Let your child do the humming now.
   - Declare the potato cool at last, and pretend to mash it.
 say:
   - Ooh, ow, too hot!

@@ -33,6 +33,6 @@ say:
   - Oof!
   - Strong legs!
 easier: Tap their heels on the cushion yourself to show them the idea.
-harder: Stand the cushion on the floor for them to kick over from standing.
+harder: Prop the cushion upright on the floor, and let them stand up to kick it over.
 olderChild: Lie an arm's length away and see how many fast kicks you can land in your turn.
 keywords: [kicking, pillow, roughhousing, floor play]

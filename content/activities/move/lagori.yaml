@@ -29,15 +29,15 @@ hazards: [W-sun]
 safetyNote: Play in an open space far from traffic, and tag with the ball held in your hands.
 steps:
   - Pile all seven pieces into a tower on level ground. Stand together four big steps back.
-  - Give your child three throws to topple it.
+  - Let your child throw until it topples, moving a step closer after every three misses.
   - Run after the ball the moment it falls. Meanwhile, your child races in and starts rebuilding.
-  - Carry the ball back to the throwing spot and toss it up seven times. Then run in to touch the builder with it.
-  - Score a point for the builder if they finish first and shout lagori. Otherwise, the point is yours.
+  - Carry the ball back and toss it up 20 times, or five if a child is fielding. Then run in to tag the builder.
+  - Score a point for the builder if they finish first and shout "lagori!" Otherwise, the point is yours.
   - Change places each round, and play to five points.
 say:
   - I've got the ball! Here I come!
   - Lagori! You beat me by a second.
 easier: Use a tower of four pieces.
-harder: Cut the fielder's tosses from seven to three.
+harder: Cut your tosses from 20 to ten.
 olderChild: null
 keywords: [seven stones, pitthu, india, team games, ball games]

@@ -2,7 +2,7 @@ id: laundry-basket-push
 title: Laundry Basket Push
 emoji: 🧺
 summary: Load a basket and let your child shove the delivery across the room.
-description: Toddlers love to move things nearly as big as they are. A loaded basket slides slowly enough to push from feet or knees.
+description: Toddlers love to move things nearly as big as they are. They push from feet or knees while you steady the front. Every lap adds to the load.
 ageMin: 1
 ageMax: 3
 durationMin: 10
@@ -23,19 +23,19 @@ supplies:
     label: A low, wide laundry basket
     alternatives: [large-box]
   - materialId: towel
-    label: 5 folded bath towels, for weight
+    label: 4 to 6 folded bath towels
 hazards: [W-space]
-safetyNote: Press on the rim first. If it tips or shoots away, add weight or hold the front.
+safetyNote: Keep hold of the rim whenever your child leans on it, so it cannot tip or shoot away.
 steps:
-  - Stack the towels in the basket and point it down a long, clear stretch of floor.
-  - Put your child's hands on the back. Shuffle backward in front of it, rumbling like a truck as they push.
-  - Stop at the far wall and unload one towel together. Turn the basket around for the next delivery.
-  - Keep a hand on the front as it gets lighter. Park it when all five are delivered.
+  - Put half the towels in the basket for weight. Leave the rest at the far end of a clear stretch of floor.
+  - Kneel and hold the front rim while your child takes the back. Shuffle backward as they push, rumbling like a truck.
+  - Stop at the pile and load one more towel together. Drive a loop around the room and come back for the next.
+  - Park when everything is aboard. Sit down and let them pull the whole load out.
 say:
   - Push, push!
   - So strong!
   - Delivery!
 easier: Let them push from their knees while you help it slide.
-harder: Stand in the way, so the driver has to steer around you.
-olderChild: Be the customer, and order each towel to a different corner of the room.
+harder: Let the driver choose the route and steer around a corner.
+olderChild: Run the loading dock, where you wave the truck in and roll each towel into a different package.
 keywords: [heavy work, learning to walk, trucks, pushing]

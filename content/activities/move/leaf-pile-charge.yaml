@@ -1,7 +1,7 @@
 id: leaf-pile-charge
 title: Leaf Pile Charge
 emoji: 🍂
-summary: Heap up dry leaves, run straight through them and fling them sky high.
+summary: Heap up dry leaves, paw the ground and run straight through them.
 description: Building the heap takes five minutes, and wrecking it takes two glorious seconds. No rake is needed, because feet make fine bulldozers.
 ageMin: 2
 ageMax: 6
@@ -27,7 +27,7 @@ steps:
   - Shuffle your feet together to bulldoze leaves into a heap as high as your child's knees.
   - Walk ten steps back, paw the ground like bulls and let your child charge through.
   - Push the heap together again. Try kicking through it, then wading through backward.
-  - Scoop up an armful each and throw it overhead. Snatch at the leaves as they drift down.
+  - Pick out a few big, clean leaves. Drop them one at a time in front of your child to snatch.
   - Make one last charge together, then brush each other off.
 say:
   - Ready, charge!

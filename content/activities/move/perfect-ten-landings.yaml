@@ -23,9 +23,9 @@ hazards: [W-space]
 safetyNote: Every jump starts and ends with feet on the floor, with no flips.
 steps:
   - Lie down where you can see an open patch of floor. Introduce the gymnast in a hushed sports voice.
-  - Ask for one straight jump. They land with bent knees and arms forward, then hold still while you count three.
+  - Ask for one straight jump. They land with bent knees and arms forward, then hold still while you count to three.
   - Show a score on your fingers and name one thing you loved. Quiet feet earn an extra point.
-  - Call for a star jump, a long jump and a half turn. Allow as many tries as they want.
+  - Call for a jumping jack, a long jump and a half turn. Allow as many tries as they want.
   - Let them link their favorites into a final routine, and award a ten.
 say:
   - I didn't even hear you land.

@@ -12,7 +12,7 @@ difficulty: easy
 setting: outdoor
 playersMin: 2
 playersMax: 3
-mess: medium
+mess: high
 adult: joins
 moments: [energy]
 skills: [Running and jumping, Experimenting]

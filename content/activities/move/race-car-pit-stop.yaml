@@ -2,7 +2,7 @@ id: race-car-pit-stop
 title: Race Car Pit Stop
 emoji: 🏎️
 summary: Your child runs laps while you sit still and fix the car.
-description: Every lap ends at your garage, where something new needs mending. Children will run a long way for another ticklish tire change.
+description: Every lap ends at your garage, where something new needs fixing. Children will run a long way for another ticklish tire change.
 ageMin: 2
 ageMax: 5
 durationMin: 10

@@ -2,7 +2,7 @@ id: rooster-duel
 title: Rooster Duel
 emoji: 🐓
 summary: Hop on one leg and snatch the other rooster's tail feather.
-description: In Brazil this is Luta de Galo. With one leg and one wing each, quick turns count for more than size, and grown-ups usually tire first.
+description: In Brazil this is Luta de Galo. You each have one leg and one wing, but only your child may roam. Grown-ups usually tire first.
 ageMin: 6
 ageMax: 7
 durationMin: 10
@@ -27,7 +27,7 @@ safetyNote: Duel on soft, level grass. Hands touch only the feather, with no bum
 steps:
   - Tuck the tip of a sock into each waistband, so most of it dangles at the hip.
   - Fold one arm across your chest as a wing, raise one foot and crow to begin.
-  - Hop around each other, trying to pluck the other sock with your free hand.
+  - Hop on one spot yourself while your child hops around you. Each tries to pluck the other sock with their free hand.
   - Give a point for a plucked feather, or when the other rooster puts a foot down.
   - Change legs after every round. The first to three points struts around the farmyard.
 say:

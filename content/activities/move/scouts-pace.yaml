@@ -20,12 +20,12 @@ benefits:
   - Holding on to a message while counting steps stretches memory.
 supplies: []
 hazards: [W-sun, W-road]
-safetyNote: Run only inside the park, clear of cycle paths, and bring a drink.
+safetyNote: Run only inside the park, clear of bike paths, and bring a drink.
 steps:
   - Stroll to a park. Pick four lookout posts around its edge, such as big trees, a few minutes apart.
-  - Whisper a message for the first post, such as three purple goats need new pajamas.
+  - Whisper a message for the first post, such as "Three purple goats need new pajamas."
   - Set off together, jogging for ten slow counts and walking for ten. Let your child call the changes.
-  - Salute at the post and have them report the message to it. Rest while they listen for its reply.
+  - Salute at the post and have them report the message to it. Rest while they make up its reply.
   - Carry that reply on to the next post in the same way.
   - Sprint the last stretch, then try to recall all four messages as you head home.
 say:

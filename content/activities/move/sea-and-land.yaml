@@ -22,14 +22,14 @@ supplies: []
 hazards: [W-space]
 steps:
   - Point out a line on the floor, such as a seam or the edge of a shadow. Your child stands behind it, on land.
-  - Call sea, and they jump over with both feet. Call land, and they jump back.
+  - Call "sea," and they jump over with both feet. Call "land," and they jump back.
   - Speed up, then repeat a word. If they jump when they should stay, they flap like a fish and carry on.
-  - Switch to Spanish when they are ready. Sea is mar, and land is tierra, said tee-EH-rah.
+  - Switch to Spanish when they are ready. Sea is "mar," and land is "tierra," said TYEH-rah.
   - Finish with a lightning round of five calls.
 say:
   - Sea, land, sea, sea!
   - Your knees bent, but your feet stayed!
-easier: Leave a long gap between calls, and point to the right side.
+easier: Leave a long gap between calls, and point to where they should be.
 harder: Add air, which means jump straight up and come down on the same side.
 olderChild: null
 keywords: [mar y tierra, river bank, mexico, spanish, listening games]

@@ -26,7 +26,7 @@ safetyNote: Choose a blank wall in a yard or playground, where a loose ball cann
 steps:
   - Stand your child two big steps from a wall, on hard ground. Call out each level as they reach it.
   - Begin with seven throws, catching each after one bounce. Follow with six caught straight off the wall.
-  - Go on to five pats of the ball on the ground. Then do four throws that hit the ground before the wall.
+  - Go on to five dribbles on the spot. Then do four throws that hit the ground before the wall.
   - Try three throws with a clap before the catch, and two with a touch of the knees.
   - Restart only the current level after a drop. With more players, a drop passes the ball on.
   - Finish with one high throw, a full turn around and a catch after the bounce.

@@ -28,9 +28,9 @@ hazards: [W-space]
 safetyNote: Aim below the shoulders, and move lamps and drinks out of range.
 steps:
   - Lay a low wall across the middle of the room with the blanket. Scatter six snowballs on each side.
-  - Take one side each and shout blizzard. Throw snow over the wall, one ball at a time, as fast as you can.
+  - Take one side each and shout "blizzard!" Throw snow over the wall, one ball at a time, as fast as you can.
   - Shiver and howl whenever one hits you. After about a minute, count down from five and stop.
-  - See how deep the snow is on each side, catch your breath and change ends.
+  - See how deep the snow is on each side, catch your breath and trade places.
   - Finish with a thaw, melting slowly to the floor.
 say:
   - Blizzard!

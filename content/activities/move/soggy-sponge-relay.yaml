@@ -5,7 +5,7 @@ summary: Sprint with a dripping sponge and wring it out until the cup is full.
 description: The sponge leaks the whole way, so speed really matters. It is a cooling game for a warm day, with a finish line you can watch rising.
 ageMin: 3
 ageMax: 7
-durationMin: 15
+durationMin: 10
 setupMin: 2
 difficulty: easy
 setting: outdoor
@@ -33,8 +33,8 @@ steps:
   - Put the tray on the grass and stand the cup eight big steps away.
   - Soak your sponges, then dash to the cup side by side.
   - Squeeze hard over the cup and check the level. Race back for more.
-  - Carry it a new way each trip, such as behind your back or over your head.
-  - Stop when the cup overflows. Let your child pour it on your toes, then tip out the tray.
+  - Carry the sponge a new way each trip, such as behind your back or over your head.
+  - Let your child pour each full cup on your toes. Stop after five cups, and tip out the tray.
 say:
   - It's dripping! Run!
   - Nearly at the top. Maybe two more trips.

@@ -1,8 +1,8 @@
 id: spoon-race
-title: Spoon Race
+title: Egg and Spoon Race
 emoji: 🥄
 summary: Hurry a wobbly sock across the room on a spoon without dropping it.
-description: Here is the old egg and spoon race with nothing to mop up. The faster your child goes, the more it wobbles, so they must find their own top speed.
+description: A balled-up sock stands in for the egg, so there is nothing to mop up. The faster your child goes, the more it wobbles, so they must find their own top speed.
 ageMin: 3
 ageMax: 7
 durationMin: 10
@@ -20,9 +20,9 @@ benefits:
   - Wanting to rush and choosing to slow down is self-control.
 supplies:
   - materialId: spoons
-    label: A big serving spoon for each racer
+    label: A soup spoon for each racer
   - materialId: socks
-    label: 5 child-size socks, each rolled up tight
+    label: 5 adult socks, each balled up tight
   - materialId: plastic-bowls
     label: A bowl for the nest
     alternatives: [pots]
@@ -30,13 +30,13 @@ hazards: [W-space]
 steps:
   - Heap the rolled socks at the start and set the nest six big steps away.
   - Have your child load one on the spoon and put their free hand behind their back.
-  - Call go. They speed-walk to the nest, tip it in and come back for another.
-  - Yell splat when one falls. They reload on that spot and keep going.
+  - Call "go." They walk to the nest with the spoon held low, tip it in and come back for another.
+  - Yell "splat" when one falls. They reload on that spot and keep going.
   - Hatch the full nest with a lot of cheeping, then see if a second race can be quicker.
 say:
   - It wobbled and you saved it!
   - Smooth feet, steady spoon.
-easier: Let them grip the spoon right next to its bowl.
+easier: Use a big serving spoon, and let a thumb rest on the sock.
 harder: Add a full turn and a squat halfway along.
 olderChild: null
 keywords: [egg and spoon, relay, sports day, party games, easter]

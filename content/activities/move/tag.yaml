@@ -26,7 +26,7 @@ steps:
   - Be It first. Give your child a head start of five, then chase and tap them on the back.
   - Run off now that they are It. Dodge a couple of times before they get you.
   - Clap one hand on the place they tagged, and keep it there while you chase. They will soon aim for your knees.
-  - Call last chase before anyone is worn out, and walk to base together.
+  - Call "last chase" before anyone is worn out, and walk to base together.
 say:
   - Tag, you're It!
   - What a swerve! I grabbed thin air.

@@ -25,10 +25,10 @@ supplies:
   - materialId: stuffed-animals
     label: 3 stuffed animals to rescue
 hazards: [W-space]
-safetyNote: Lay the islands on carpet so they cannot skid. Furniture counts as lava too.
+safetyNote: Lay the islands on carpet so they cannot skid. On a hard floor, cross on hands and knees.
 steps:
   - Lay the cushions across the floor, one small step apart. Put the animals at the far end.
-  - Count down from five and shout that the floor is lava. Your child must be on an island by then.
+  - Count down from five and shout that the floor is lava, and the furniture too. Your child must be on an island by then.
   - Send them across to bring back one animal. A foot in the lava means a loud sizzle and a fresh start.
   - Take one island away after each rescue. Let them pick up the one behind and lay it ahead.
   - Blow hard together to cool the lava once everyone is saved.

@@ -26,7 +26,7 @@ steps:
   - Start with two feet and one hand. Count to three while your child holds the shape.
   - Move on to two hands and one foot, then two knees and one elbow. Try just a bottom, or just a tummy.
   - Repeat an old call and ask for a different shape, perhaps facing the ceiling.
-  - Make the last call everything, so they end up flat out like you.
+  - Make the last call "everything," so they end up flat out like you.
 say:
   - I never thought of doing it that way.
   - Hold it, hold it, and flop!

@@ -1,11 +1,11 @@
 id: walk-the-ball
 title: Walk the Ball
-emoji: 🐶
-summary: Take a ball around the park like a puppy, one kick at a time.
-description: This puppy only moves when a foot nudges it, and it never goes quite where it should. Children who hate walks will follow it across a whole field.
+emoji: 🏞️
+summary: Kick a ball across the park and go wherever it leads.
+description: The ball is your tour guide, and it never goes quite where anyone expects. Every place it stops has something to see. Children who dislike walks will follow it across a whole field.
 ageMin: 2
 ageMax: 4
-durationMin: 40
+durationMin: 35
 setupMin: 5
 long: outing
 difficulty: easy
@@ -25,15 +25,15 @@ supplies:
 hazards: [W-sun, W-road]
 safetyNote: Carry the ball yourself until you are deep inside the park.
 steps:
-  - Go to a big grassy park. Set the ball down, give it a puppy name and let your child pat it.
-  - Point to a tree that the puppy wants to sniff. Have your child kick it there, however many kicks that takes.
-  - Bark when it rolls off course, and run after it together. Visit three or four more trees.
-  - Sit down for a rest halfway, with the puppy panting in someone's lap.
-  - Take turns kicking it back the way you came. Pick up your tired pet well before the gate.
+  - Go to a big grassy park. Set the ball down in the middle and announce that it will choose the way today.
+  - Have your child kick it in any direction, and run after it together.
+  - Crouch where it stops and see what it has found, such as a bump, a shadow or some long grass. Then kick again.
+  - Sit down for a rest after about ten stops. Hold the ball to your ear and report that it wants bigger kicks.
+  - Take turns kicking it back the way you came. Pick it up well before the edge of the park.
 say:
-  - Come back, you silly puppy!
+  - What did the ball find this time?
   - Little kick, little kick, big kick.
 easier: Stop the ball with your foot before each kick, so it is still.
-harder: Teach the puppy to sit by resting one foot on top of it.
-olderChild: Run ahead and stand with wide legs, making a gate for the puppy to roll through.
-keywords: [kicking, park, dogs, toddler soccer, ball games]
+harder: Have them catch up with the rolling ball and stop it with the side of a foot.
+olderChild: Run ahead and stand with wide legs, making a moving gate for each kick to roll through.
+keywords: [kicking, park, toddler soccer, ball games, toddler walk]

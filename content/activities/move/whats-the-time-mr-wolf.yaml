@@ -2,7 +2,7 @@ id: whats-the-time-mr-wolf
 title: What's the Time, Mr. Wolf?
 emoji: 🐺
 summary: Step closer to the wolf with every answer, then run when it is dinner time.
-description: Each hour brings your child nearer to the wolf's back. They know the pounce is coming, but never when. In the US, the wolf is often a fox.
+description: Each hour brings your child nearer to the wolf's back. They know the pounce is coming, but never when. You may know the wolf as Mr. Fox.
 ageMin: 4
 ageMax: 7
 durationMin: 15
@@ -23,9 +23,9 @@ hazards: [W-sun]
 safetyNote: Make home an open patch of grass far from traffic, so nobody sprints into a wall.
 steps:
   - Pick a spot for your child's home. Stand 12 big steps away, turned aside but still able to see them.
-  - Have them call out to ask the wolf what time it is.
+  - Have them call out, "What's the time, Mr. Wolf?"
   - Growl an hour from one to five. They count out that many steps toward you and ask again.
-  - Answer dinner time when they are close. Turn and chase them home, with a gobbling hug if you catch up.
+  - Answer "dinner time!" when they are close. Turn and chase them home, with a gobbling hug if you catch up.
   - Take turns as the wolf. End the last round by yawning that it is bedtime.
 say:
   - It's four o'clock, and my tummy is rumbling.

@@ -2,7 +2,7 @@ id: bathtub-sea-captain
 title: Bathtub Sea Captain
 emoji: 🚢
 summary: Sail a ferry past a sea monster who wants something new each trip.
-description: Your hand is a sea monster, and it guards the only way to port. It can't be fought, only talked around. Your child has to find out what is wrong and make a deal.
+description: Your hand is a sea monster, and it guards the only way to port. It can't be fought, only won over. Your child has to find out what is wrong and make a deal.
 ageMin: 4
 ageMax: 7
 durationMin: 10

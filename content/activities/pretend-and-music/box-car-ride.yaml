@@ -1,5 +1,5 @@
 id: box-car-ride
-title: Box Car Ride
+title: Cardboard Box Car
 emoji: 🚙
 summary: Turn a box into a car that goes, breaks down and needs its driver.
 description: Your child sits at the wheel and you are the engine. The trouble is that this old car keeps sputtering to a stop. Only a pat from the driver can fix it.
@@ -16,15 +16,14 @@ adult: leads
 moments: []
 skills: [Imagination, Balance]
 benefits:
-  - Treating a plate as a steering wheel lets one thing stand for another.
+  - Treating a bowl as a steering wheel lets one thing stand for another.
   - Staying upright through gentle turns works the tummy muscles.
 supplies:
   - materialId: large-box
     label: An open box big enough to sit in, with no staples
     alternatives: [laundry-basket]
-  - materialId: paper-plates
-    label: A paper plate for the wheel
-    alternatives: [plastic-bowls]
+  - materialId: plastic-bowls
+    label: A plastic bowl for the steering wheel
 hazards: [W-space]
 safetyNote: Push slowly from low down, and stop if your child starts to stand.
 steps:
@@ -39,4 +38,4 @@ say:
 easier: Keep the car still and just make the noises together.
 harder: Have the driver get out to find the trouble, such as a flat tire to pump up.
 olderChild: Run the repair shop, where you fill the tank, check the wheels and charge a ridiculous price.
-keywords: [cardboard box car, driving, vehicles, mechanic, bus]
+keywords: [box car, driving, vehicles, mechanic, bus]

@@ -36,7 +36,7 @@ steps:
   - Have your child draw six controls inside and tell you what each does. Crumple spare paper into moon rocks and scatter them.
   - Run astronaut training with ten jumps and a slow-motion walk. Take a break, then count down to launch.
   - Radio in troubles, like a comet ahead or an alien on the windshield. They pick a control and report what happens.
-  - Land on a planet that they name. Send them out in slow motion to collect every rock.
+  - Land on a planet that they name. Send them out in slow motion to bring back all the paper moon rocks.
   - Fly home and ask them to draw what lives there for the mission report.
 say:
   - Mission Control here. What can you see?

@@ -2,17 +2,17 @@ id: cardboard-tube-hair-salon
 title: Cardboard Tube Hair Salon
 emoji: 💇
 summary: Give real haircuts to cardboard customers with wild paper hair.
-description: At last, hair that your child is allowed to cut. Each customer has a big event and a style in mind. If it goes too short, a fresh roll of paper grows it back.
+description: At last, hair that your child is allowed to cut. Each customer has a big event and a style in mind. If it goes too short, a fresh sheet of paper grows it back.
 ageMin: 4
 ageMax: 7
 durationMin: 25
 setupMin: 5
 difficulty: medium
 setting: indoor
-playersMin: 1
+playersMin: 2
 playersMax: 3
 mess: medium
-adult: nearby
+adult: joins
 moments: []
 skills: [Imagination, Hand control]
 benefits:
@@ -32,10 +32,10 @@ supplies:
 hazards: []
 safetyNote: Agree first that this salon cuts only paper hair.
 steps:
-  - Cut a deep fringe along one long edge of each sheet. Roll one up inside each tube, with the fringe flopping out.
-  - Have your child draw three faces and line the customers up to wait.
-  - Voice the first request, such as "Short on one side, please. I'm getting married on the moon."
-  - Let them trim, fold zigzags and roll curls around a crayon. They can do the other customers' voices themselves.
+  - Stack three sheets and cut a fringe halfway in from one long edge. Roll one inside each tube and bend the strips outward.
+  - Have your child draw a face on each tube and line the customers up to wait.
+  - Sit beside them and voice the first request, such as "Short on one side, please. I'm getting married on the moon."
+  - Let them trim, fold zigzags and roll curls around a crayon. Give each customer a new voice and a new wish.
   - Admire each new look in a fashion parade, then sweep the salon floor together.
 say:
   - Going anywhere nice this weekend?

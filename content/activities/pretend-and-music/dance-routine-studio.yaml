@@ -5,7 +5,7 @@ summary: Invent six moves, draw them as cards and arrange them into a dance.
 description: Your child is the choreographer, with moves like the Angry Flamingo. Shuffling the cards makes a new dance each time. Once it is perfect, they have to teach it to you.
 ageMin: 5
 ageMax: 7
-durationMin: 35
+durationMin: 30
 setupMin: 1
 difficulty: medium
 setting: indoor

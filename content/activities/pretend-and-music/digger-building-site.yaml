@@ -1,5 +1,5 @@
 id: digger-building-site
-title: Digger Building Site
+title: Digger Construction Site
 emoji: 🚜
 summary: Clear a road through a landslide so the stuck truck can get home.
 description: A mountain of sand has blocked the only road. Your child's crew has to dig, haul and flatten a way through. You are the boss on the radio, with one more job each time.
@@ -32,11 +32,11 @@ steps:
   - Talk into your fist like a radio. Report the landslide and call for your child's digger.
   - Let them scoop the heap away, pat the road flat and test it with the truck.
   - Radio in the next job, such as a hole to fill or a ramp to build. Give them time for their own ideas.
-  - Hoot for the end of the shift, and have the crew park in a row.
+  - Whistle for the end of the shift, and have the crew park in a row.
 say:
   - Boss to digger. Can you hear me?
   - The road is open! Over and out.
 easier: Make a heap small enough to bulldoze in one push.
 harder: Order a road that winds to the top of a hill, with a wall along the edge.
 olderChild: Build a second road from the far side, and plan it to meet the little one's road exactly.
-keywords: [diggers, construction site, trucks, sandpit, small world, excavator]
+keywords: [diggers, building site, trucks, sandpit, small world, excavator]

@@ -27,7 +27,7 @@ safetyNote: Drape the cover loosely and leave the head out.
 steps:
   - Have your child curl up on the floor, and lay the blanket over their back.
   - Discover the egg. Rub it warm, knock softly and listen for a squeak.
-  - Say "crick, crack" until they burst out. Tumble back in surprise.
+  - Say "crick, crack" until they burst out. Gasp, and move the blanket out from under their feet.
   - Test your baby to see what kind it is. Ask it to stomp, flap and roar, and offer it a pretend tree to munch.
   - Give the new species a name, like Giggle-o-saurus, and lead it back to its nest for a nap.
 say:

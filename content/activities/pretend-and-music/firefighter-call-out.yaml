@@ -1,8 +1,8 @@
 id: firefighter-call-out
-title: Firefighter Call-Out
+title: Firefighter to the Rescue
 emoji: 🚒
 summary: Wake to the alarm, pull on your gear and soak the chalk flames.
-description: The crew has only just fallen asleep when the bell goes again. Your child races to the scene and squeezes out every flame. A chalk cat is counting on them.
+description: The crew has just fallen asleep when the bell rings again. Your child races to the scene and squeezes out every flame. A chalk cat is counting on them.
 ageMin: 3
 ageMax: 6
 durationMin: 20
@@ -32,7 +32,7 @@ steps:
   - Chalk a house on the ground, with a cat and five hand-sized flames. Sit by the tray, five steps away, at the station.
   - Have your child snore beside you. Ring the alarm and call out pretend boots, coat and helmet to put on.
   - Send them off, siren wailing, with the wet sponge. They squeeze and scrub each flame away, coming back to refill.
-  - Meow your thanks when the cat is saved. Draw a new blaze together, and ring again just as they doze off.
+  - Meow your thanks when the cat is saved. Draw a new blaze on a dry patch, and ring again just as they doze off.
   - Award an invisible medal after three calls, and tip the tray over the last sparks.
 say:
   - Ding, ding! Fire at the cat's house!

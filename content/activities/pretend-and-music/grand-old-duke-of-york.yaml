@@ -28,7 +28,7 @@ steps:
 say:
   - March, march!
   - Way up!
-  - Right down.
+  - Way down!
 easier: Sit on the floor with your child on your knees, and make your knees the hill.
 harder: Do it all backward, crouching for up and stretching for down.
 olderChild: Be the Duke, march in front and order a snail verse or a speedy one.

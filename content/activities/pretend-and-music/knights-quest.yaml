@@ -6,7 +6,7 @@ description: A bench is a troll's bridge and a tree is a wizard's tower. You pla
 ageMin: 4
 ageMax: 7
 durationMin: 50
-setupMin: 0
+setupMin: 5
 long: outing
 difficulty: medium
 setting: outdoor
@@ -24,7 +24,7 @@ hazards: [W-sun, W-road]
 steps:
   - Tell your child on the way that a dragon's roaring keeps the kingdom awake. At the park, pick three far-apart landmarks and a cave.
   - Gallop to the first and become a troll. Demand three laps of your bridge, and pay with an invisible hat that fits anyone.
-  - Be a sleeping giant at the second. If the knight can creep up and tap you, they win a tiny cloud.
+  - Be a giant dozing with one eye open at the second. Creeping up to tap you earns a tiny cloud.
   - Be a wizard at the third, and trade a singing fork for a brand-new dance. Make camp there for a rest.
   - Roar at the cave, then admit that you are cold and can't sleep. Let the knight work out how each gift could help.
   - Have them kneel to receive a grand title, and retell the legend going home.

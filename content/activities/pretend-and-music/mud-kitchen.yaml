@@ -2,17 +2,17 @@ id: mud-kitchen
 title: Mud Kitchen
 emoji: 🥘
 summary: Stir, pat and decorate mud pies in an outdoor bakery.
-description: An old bowl and some damp earth make the best kitchen there is. Your child is baking for a worm's birthday. The cake has to stand up by itself and look disgusting.
+description: An old bowl and some wet dirt make the best kitchen there is. Your child is baking for a worm's birthday. The cake has to stand up by itself and look disgusting.
 ageMin: 2
 ageMax: 6
 durationMin: 20
 setupMin: 4
 difficulty: easy
 setting: outdoor
-playersMin: 1
+playersMin: 2
 playersMax: 4
 mess: high
-adult: nearby
+adult: joins
 moments: []
 skills: [Imagination, Using the senses]
 benefits:
@@ -20,7 +20,9 @@ benefits:
   - Squeezing mud shows the difference between sticky, crumbly and smooth.
 supplies:
   - materialId: soil
-    label: About 8 handfuls of damp, sticky soil
+    label: About 8 handfuls of soil
+  - materialId: water
+    label: About 250 ml (1 cup) of water
   - materialId: plastic-bowls
     label: 2 old plastic bowls
     alternatives: [pots]
@@ -33,7 +35,7 @@ supplies:
 hazards: [W-sun]
 safetyNote: Use soil that is free of animal droppings and garden chemicals, and pick out anything small and hard first.
 steps:
-  - Set the bowls and spoon by the mud. Announce that Worm turns three today and has no cake.
+  - Heap the soil by the bowls and work in water until it is sticky. Announce that Worm turns three today and has no cake.
   - Let your child dig, stir and squish. Torn leaves and grass make fine spices.
   - Show how to pat the mix down and flip it out. If it slumps, call it pudding.
   - Pass on more orders as they work, such as snail cookies or beetle stew.

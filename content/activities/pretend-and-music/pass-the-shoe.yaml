@@ -2,7 +2,7 @@ id: pass-the-shoe
 title: Pass the Shoe
 emoji: 👞
 summary: Pass shoes on the beat, and try not to end up with a heap.
-description: Everyone grabs and passes at the same moment, so the shoes thump around like clockwork. Then comes a fake pass that catches someone out. Children in Ghana and Brazil play games like this.
+description: Everyone grabs and passes at the same moment, so the shoes thump around like clockwork. Then comes a fake pass that trips everyone up. Children in Ghana and Brazil play games like this.
 ageMin: 5
 ageMax: 7
 durationMin: 10
@@ -25,11 +25,11 @@ supplies:
 hazards: []
 safetyNote: Keep your spare hand in your lap, out of the way of landing shoes.
 steps:
-  - Sit on the floor, face to face or in a ring, each behind a shoe.
-  - Say "grab, pass" slowly. On "pass," everyone thumps their shoe down in front of the next player.
-  - Add the chant once it flows, "I pass this shoe from me to you, to you."
-  - Go on, "I pass this shoe, and this is what I do." On the last three words, tap over, tap back, then let go.
-  - Sort out any pileup and start again. Try for three clean rounds, each faster than the last.
+  - Sit on the floor, face to face or in a ring, each with a shoe in front of you.
+  - Chant "grab, pass" slowly with your child. On "pass," everyone thumps their shoe down in front of the next player and lets go.
+  - Learn the fake pass, to the words "yours, mine, yours." Tap the shoe by your neighbor, tap it back home, then really pass it.
+  - Join them into a round of three plain passes and one fake.
+  - Untangle any pileup and start again. Try for three clean rounds, each faster than the last.
 say:
   - Grab, pass. Grab, pass.
   - How did I get all the shoes?

@@ -23,8 +23,8 @@ hazards: []
 safetyNote: Both your hands will be busy, so seat your child where they cannot topple off.
 steps:
   - Face your child and clap slowly. Chant, "Pat-a-cake, pat-a-cake, baker's man, bake me a cake as fast as you can."
-  - Hold out your palms to be patted for "Pat it and roll it." Trace their initial on their tummy for "and mark it with B."
-  - Use their real letter and name. Slide the cake away with "Put it in the oven for baby and me."
+  - Offer your palms for "Pat it and roll it." Trace their initial on their tummy for "and mark it with B," using their letter.
+  - Slide the cake away with "Put it in the oven for baby and me." Sing their name in place of "baby."
   - Sniff, say "ding" and share the cake with noisy munches.
 say:
   - Clap, clap!

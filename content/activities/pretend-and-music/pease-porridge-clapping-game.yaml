@@ -22,10 +22,10 @@ supplies: []
 hazards: []
 safetyNote: Take off rings, and clap at chest height with flat hands.
 steps:
-  - Sit facing your child. Practice three moves in order, patting your knees, clapping once and clapping both of each other's hands.
+  - Sit facing your child and practice three moves. Pat your knees, clap once, then clap both of each other's hands.
   - Do that set for "Pease porridge hot," and again for "pease porridge cold."
-  - Chant "Pease porridge in the pot" with knees, clap, one hand across, clap.
-  - Finish "nine days old" with the other hand across, clap, both hands.
+  - Chant "Pease porridge in the pot" with knees, clap, cross, clap. To cross, you each reach one hand diagonally to meet.
+  - Finish "nine days old" by crossing with the other hand, then clap, then both hands.
   - Repeat it all to "Some like it hot, some like it cold. Some like it in the pot, nine days old."
   - Go a little faster every time, until someone misses and you both collapse.
 say:

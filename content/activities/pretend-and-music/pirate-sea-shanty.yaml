@@ -31,7 +31,7 @@ steps:
   - Growl a line, like "We're pirates on the deep blue sea." They sing back "Yo, ho, heave!"
   - Gather in one handful of sheet on each "heave." If anyone tugs early, whoosh like a wave and slide a bit back.
   - Add any lines you like, such as "A crab is sitting on my knee." Rhymes are optional.
-  - Share out the loot when it lands, with a mighty "arrr."
+  - Greet the loot with a mighty "arrr." Let your child load the net for two more hauls, then divide the treasure.
 say:
   - Wait for it, me hearties!
   - What did we catch, Captain?

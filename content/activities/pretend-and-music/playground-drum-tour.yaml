@@ -6,7 +6,7 @@ description: The slide booms, the bench clacks and a hollow post rings like a be
 ageMin: 3
 ageMax: 7
 durationMin: 40
-setupMin: 0
+setupMin: 5
 long: outing
 difficulty: easy
 setting: outdoor
@@ -25,7 +25,7 @@ safetyNote: Play with feet on the ground, clear of moving equipment. Check surfa
 steps:
   - Walk to a playground, chanting a beat to take along, like "boom, boom, tap-tap-tap."
   - Have your child try it on ten things, with palms and then knuckles. Name each sound, such as the Big Bong.
-  - Press an ear to a railing while the other person taps farther along. Then break for ordinary play.
+  - Press an ear to a railing while the other person taps lightly farther along. Then break for ordinary play.
   - Let them pick three favorite drums and an order. Rehearse moving between them while you keep clapping.
   - Announce the band by name and enjoy the concert. Demand an encore before heading home.
 say:

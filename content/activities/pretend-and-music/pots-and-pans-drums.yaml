@@ -24,16 +24,16 @@ supplies:
   - materialId: plastic-bowls
     label: A plastic bowl
     alternatives: [small-boxes]
-  - materialId: wooden-spoon
-    label: A short wooden spoon
+  - materialId: plastic-cups
+    label: A sturdy plastic cup to bang with
   - materialId: towel
     label: A dish towel to soften the noise
     optional: true
 hazards: [W-kitchen]
-safetyNote: The drummer stays seated while holding the spoon.
+safetyNote: A cup makes the best drumstick, because a long handle can hurt a mouth in a tumble.
 steps:
-  - Turn the pans and bowl upside down on the floor, off your path. Sit your child in front.
-  - Tap each drum once and hand over the spoon. Drape the towel on top if you need less noise.
+  - Turn the pans and bowl upside down on the floor, in view and far from where you work. Sit your child in front.
+  - Tap each drum once and hand over the cup. Drape the towel on top if you need less noise.
   - Sing "bom, bom, bom" in time with their hits. Stop dead when they pause, and start when they do.
   - Call for one last drumroll, then clap wildly.
 say:

@@ -29,16 +29,16 @@ supplies:
     optional: true
 hazards: []
 steps:
-  - Help your child name the restaurant and draw a menu of six dishes. Let them lay a table.
-  - Sweep in as a famous critic and order a starter. They draw it on a fresh sheet and serve it.
+  - Help your child name the restaurant and draw a menu of six dishes. Let them set a table.
+  - Sweep in as a famous critic and order an appetizer. They draw it on a fresh sheet and serve it.
   - Find something silly wrong, like soup with no hat on. The chef takes it back and draws a fix.
   - Swoon at the result and draw a star on the menu. Order a main dish and dessert the same way.
   - Give bonus stars for the service and the music, if the waiter will sing.
-  - Ask for the bill, gasp at it and read out your glowing review.
+  - Ask for the check, gasp at it and read out your glowing review.
 say:
   - What does the chef recommend?
   - Waiter, my salad is looking at me.
 easier: Order one dish at a time, and only ask for more of something.
-harder: Have your child write down the orders and add up prices for the bill.
+harder: Have your child write down the orders and add up prices for the check.
 olderChild: null
 keywords: [playing restaurant, cafe, chef, waiter, role play, menu]

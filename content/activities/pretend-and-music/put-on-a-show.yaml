@@ -2,7 +2,7 @@ id: put-on-a-show
 title: Put On a Show
 emoji: 🎭
 summary: Plan three acts, make tickets, rehearse and open the doors.
-description: A real show has a poster, costumes and a hush before it starts. Getting ready fills most of an afternoon. The toys take the front row, and you get the best seat.
+description: A real show has a poster, costumes and a hush before it starts. Getting ready is most of the fun. The toys take the front row, and you get the best seat.
 ageMin: 4
 ageMax: 7
 durationMin: 70
@@ -35,7 +35,7 @@ safetyNote: Keep the stage at floor level, and costumes short enough not to trip
 steps:
   - Choose three short acts with your child, such as a song, a dance and taming a toy lion. Draw them in order.
   - Spend 15 minutes on a poster and tickets, then pick a costume for each act.
-  - Rehearse each one in front of a doorway, which leads backstage. Agree on how it starts and how it ends.
+  - Rehearse each one in front of an open doorway, which leads backstage. Agree on how it starts and how it ends.
   - Take a break. Then let your child seat the crowd and collect the tickets.
   - Announce each act with a drumroll on your knees. Hum to the crowd during costume changes.
   - Stand and cheer for the final bow, and line up for an autograph.

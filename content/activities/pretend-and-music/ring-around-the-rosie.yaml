@@ -22,7 +22,7 @@ supplies: []
 hazards: [W-space]
 safetyNote: Let go of hands before anyone drops, and let your child get up by themselves.
 steps:
-  - Walk in a slow circle on carpet or grass, with your child beside you or on your hip.
+  - Walk in a slow circle with your child, on carpet or grass. If they are not walking yet, sit and sway with them instead.
   - Sing, "Ring around the rosie, a pocket full of posies. Ashes, ashes, we all fall down," and sink to the ground.
   - Pat the ground and chant, "The cows are in the meadow, eating buttercups. Thunder, lightning, we all stand up!"
   - Circle the other way, on tiptoe or stomping. After the last fall, stay down and snore.
@@ -30,7 +30,7 @@ say:
   - We all fall...
   - Down!
   - Up again!
-easier: Sway with your child on your lap, then lean back together at the end.
+easier: Stay seated with your child on your lap, and lean back together for the fall.
 harder: Sing "we all fall... doughnut" and see who can stay standing until the real word.
 olderChild: Lead the singing, and stretch out the pause so nobody knows when to fall.
 keywords: [ring a ring o roses, nursery rhyme, circle game, action song]

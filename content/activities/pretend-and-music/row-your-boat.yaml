@@ -1,5 +1,5 @@
 id: row-your-boat
-title: Row Your Boat
+title: Row, Row, Row Your Boat
 emoji: 🚣
 summary: Rock to and fro as you sing, through calm seas and choppy ones.
 description: Your lap is the boat and the song sets the pace. The words stay the same while the weather changes. Watch out for a crocodile on the way home.
@@ -33,7 +33,7 @@ say:
 easier: Rest your child's back against your chest and rock as one.
 harder: Let your child pick the weather and sing the merrily line alone.
 olderChild: Sit behind the grown-up, row in time and call out the animals you spot from the boat.
-keywords: [row row row, nursery rhyme, action song, boats, lap games]
+keywords: [rowing song, nursery rhyme, action song, boats, lap games]
 exceptions:
   - word: stream
     reason: The stream is a word in the song.

@@ -26,9 +26,9 @@ supplies:
 hazards: []
 safetyNote: Dry the floor once your child is out and wrapped up, before they walk on it.
 steps:
-  - Pat the water steadily in front of your seated child until they join in.
+  - Pat the water steadily in front of your seated child until they join in. Keep your other hand at their back.
   - Chant to your pats, "Rub-a-dub-dub, three men in a tub, and who do you think they be?"
-  - Go on, "The butcher, the baker, the candlestick maker, all putting out to sea!" Splash with both hands on "sea."
+  - Go on, "The butcher, the baker, the candlestick maker, all putting out to sea!" Make one big splash on "sea."
   - Play it again, plunging the cup in rim first for bloops. Finish with a quiet verse of fingertip drips.
 say:
   - Splish, splash!

@@ -9,10 +9,10 @@ durationMin: 10
 setupMin: 1
 difficulty: easy
 setting: indoor
-playersMin: 1
+playersMin: 2
 playersMax: 4
 mess: low
-adult: nearby
+adult: joins
 moments: [energy]
 skills: [Rhythm and dance, Balance]
 benefits:
@@ -20,14 +20,16 @@ benefits:
   - Sinking slowly to the floor takes strength and balance.
 supplies:
   - materialId: scarf
-    label: A small, light scarf for each dancer
+    label: A bandana, small square scarf or thin dish towel for each dancer
+    alternatives: [towel]
 hazards: [W-space]
+safetyNote: If your scarves are all long, use a dish towel. Pick it up after each landing, so nobody slips.
 steps:
   - Hum something slow. Have your child throw the scarf high and watch how it lands.
-  - Ask them to float down the same way, and lie in the same shape.
-  - Suggest making it ripple, flick and swirl. After each move, it is their body's turn.
-  - Show how to scrunch it in two fists and let it slowly bloom. They curl up and bloom too.
-  - Let them join the moves into a dance, ending with dancer and scarf landing together.
+  - Sink down the same way together, and lie in the same shape.
+  - Take turns making it ripple, flick and swirl. Copy each move with your whole body.
+  - Scrunch it small, then pull it wide by two corners. Curl up and stretch out just like it.
+  - Join the moves into a dance, ending with dancers and scarves landing together.
 say:
   - It's teaching you a wiggly one.
   - Can you fall as slowly as that?

@@ -5,7 +5,7 @@ summary: Make bottle maracas and lead your own marching band.
 description: Two spoonfuls in a bottle make a fine, crisp shaker. Your child fills one for everybody and then leads the parade. The band has to play however the leader signals.
 ageMin: 3
 ageMax: 6
-durationMin: 25
+durationMin: 15
 setupMin: 3
 difficulty: easy
 setting: either
@@ -22,7 +22,7 @@ supplies:
   - materialId: plastic-bottles
     label: A small, dry plastic bottle with a lid for each player
   - materialId: rice
-    label: 2 spoonfuls of dry rice for each bottle
+    label: 2 spoonfuls of dry rice or tiny pasta for each bottle
     alternatives: [dry-pasta]
   - materialId: tape
     label: Tape to seal the lids

@@ -2,7 +2,7 @@ id: sock-puppet-school
 title: Sock Puppet School
 emoji: 🧦
 summary: Let your child teach a sock puppet who gets everything wrong.
-description: It is the puppet's first day, and it doesn't even know how to say hello. Your child is the teacher. The puppet tries very hard and always needs three goes.
+description: It is the puppet's first day, and it doesn't even know how to say hello. Your child is the teacher. The puppet works very hard and always needs three tries.
 ageMin: 3
 ageMax: 6
 durationMin: 10
@@ -28,7 +28,7 @@ steps:
   - Invite your child to teach it something, like nodding, singing or counting to three.
   - Get it badly wrong, then nearly right. Try "one, two, elbow," followed by "one, two, tree."
   - Succeed on the third try and faint with pride. Beg for another lesson.
-  - Give your child a sock classmate for recess, then let them ring the bell for home time.
+  - Give your child a sock classmate for recess, then let them ring the bell to end the school day.
 say:
   - Like this, Teacher?
   - Please show me one more time.

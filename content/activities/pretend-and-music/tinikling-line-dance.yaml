@@ -24,7 +24,7 @@ supplies:
 hazards: [W-sun]
 safetyNote: Dance in sneakers, on dry paving that is closed to vehicles.
 steps:
-  - Draw two long lines 40 cm (16 inches) apart. Stand your child outside them, side on.
+  - Draw two long lines 40 cm (16 inches) apart. Stand your child just outside, with one shoulder toward the lines.
   - Start a slow beat of two pats on your thighs and one clap. The clap is the poles snapping shut.
   - Have them step between the lines on the pats, nearest foot first. On the clap, that first foot lands on the far side.
   - Send them back the same way, starting with the foot that is in the air.

@@ -5,7 +5,7 @@ summary: Deliver mail by matching the mark on each letter to the right toy's doo
 description: Every toy has an address, such as a circle or a zigzag. Your child makes the rounds with the mail. Each toy wants to send a reply, so the work is never done.
 ageMin: 3
 ageMax: 6
-durationMin: 20
+durationMin: 15
 setupMin: 4
 difficulty: easy
 setting: indoor
@@ -31,7 +31,7 @@ supplies:
     optional: true
 hazards: [W-kitchen]
 steps:
-  - Seat the toys around the room, each by a slip with a simple mark. Fold four letters and put the same marks on them.
+  - Seat the toys well away from your cooking, each by a slip with a simple mark. Fold four letters with the same marks.
   - Send your child to knock at each home and deliver the letter that matches.
   - Call out what one says, such as "Rabbit, come to my party! Love, Bear."
   - Let them scribble each toy's reply, mark who it is for and deliver that too.

@@ -2,10 +2,10 @@ id: unicorn-riding-school
 title: Unicorn Riding School
 emoji: 🦄
 summary: Listen to the hoofbeats to know when to walk, trot, gallop or fly.
-description: Unicorns don't understand words, only rhythms. You clap the hoofbeats and your child's legs have to match. A long shimmer of rubbing palms means it is time to fly.
+description: Unicorns don't understand words, only rhythms. You clap the hoofbeats and your child's legs have to match. A long whoosh means it is time to fly.
 ageMin: 4
 ageMax: 6
-durationMin: 15
+durationMin: 10
 setupMin: 0
 difficulty: medium
 setting: outdoor
@@ -24,7 +24,7 @@ safetyNote: Pick flat, open grass well away from traffic.
 steps:
   - Ask your unicorn's name and color, then send them out to circle around you.
   - Clap slowly for a proud walk, one step to each clap. Clap twice as fast for a trot with high knees.
-  - Pat "da-dum, da-dum" on your thighs for a gallop. Rub your palms together for flying.
+  - Pat "da-dum, da-dum" on your thighs for a gallop. Make a long "whoosh" for flying.
   - Switch between the sounds with no words. Silence means stop and toss your mane.
   - Put all four into a grand parade, then feed your unicorn a pretend rainbow.
 say:

@@ -20,11 +20,11 @@ benefits:
   - Waving the beat shows how speed changes a tune.
 supplies: []
 hazards: []
-safetyNote: Have the conductor stand a big step away, so that big waves miss your face.
+safetyNote: Have the conductor stand a big step away, so that waving hands miss your face.
 steps:
   - Lie back where you can see your child. Sing "laaa," following their hand higher and lower.
   - Agree that a closed fist means silence. Let them test it as often as they like.
-  - Start any song, singing one word for each wave. Race or crawl just as they conduct.
+  - Start any song, singing one word for each wave. Speed up and slow down just as they conduct.
   - Trade jobs and conduct their voice from where you are.
   - Finish on one long note together, then applaud while the conductor bows.
 say:
