@@ -1,9 +1,9 @@
 id: alive-once-or-never
-title: Alive, Once or Never
+title: Is It Alive?
 emoji: 🌳
 summary: Spot something and decide if it is alive, was once alive, or never was.
 description: A cow is alive and a rock never was, but a wooden fence used to be a tree. Players try to stump each other with whatever goes by. The arguments are the best part.
-ageMin: 4
+ageMin: 5
 ageMax: 7
 durationMin: 10
 setupMin: 0
@@ -21,9 +21,9 @@ benefits:
 supplies: []
 hazards: [W-car]
 steps:
-  - Agree on two noises. Pant like a puppy for anything alive, and say clonk for anything that never was.
+  - Agree on two quiet noises. Pant like a puppy for anything alive, and say "clonk" for anything that never was.
   - Name things you can both see, like a bird, a sign or a bush. Your child answers with the noise.
-  - Add a ghostly oooh for things that were once alive. Try a wooden pole, a bale of hay or a cotton shirt.
+  - Add a ghostly "oooh" for things that were once alive. Try a wooden fence, a bale of hay or a cotton shirt.
   - Insist that a truck is alive, since it moves and drinks. Let them talk you out of it.
   - Hand over the spotting, and end when they find one that stumps you.
 say:

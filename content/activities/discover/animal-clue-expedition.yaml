@@ -28,7 +28,7 @@ supplies:
 hazards: [W-sun, W-nature, W-road]
 safetyNote: Keep hands out of holes, and off droppings and feathers. Stay on paths and check for ticks at home.
 steps:
-  - Travel to a wood or a big park with something to drink. Plan a short loop with three long stops.
+  - Pack a drink and head for the woods or a big park. Plan a short loop with three long stops.
   - Stop first at soft ground beside the path. Have your child make a print of their own, then search for other feet.
   - Sketch the best track. Thin forks mean a bird, four toes with claws suggest a dog or fox, and two slots mean deer.
   - Look for leftovers under big trees next. Hunt for stripped cones, nibbled edges and little dug pits.

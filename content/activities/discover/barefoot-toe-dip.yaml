@@ -1,7 +1,7 @@
 id: barefoot-toe-dip
 title: Barefoot Toe Dip
 emoji: 🦶
-summary: Lower your child's bare toes onto tickly grass, cool paths and knobbly roots.
+summary: On a warm day, lower your child's bare toes onto tickly grass and bumpy roots.
 description: Feet spend most of the day covered up, so the ground is a big surprise. You swoop your child gently down to one surface at a time. Their toes tell you what they think.
 ageMin: 1
 ageMax: 2
@@ -22,7 +22,7 @@ supplies: []
 hazards: [W-sun, W-nature]
 safetyNote: Check each spot with your palm for heat, sharp bits and insects. Lift your child under the armpits.
 steps:
-  - Find a shady patch of grass near a tree on a mild day. Bare your child's feet.
+  - Find a shady patch of grass near a tree. Bare your child's feet.
   - Hold them around the chest and lower slowly until their toes brush the grass. If the legs curl up, laugh and rise again.
   - Carry them to a smooth path, then a tree root. Stay as long as they press or wiggle.
   - Return to the favorite spot and sit down there. Brush off each foot with a rub.

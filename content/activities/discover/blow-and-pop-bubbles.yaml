@@ -1,6 +1,6 @@
 id: blow-and-pop-bubbles
-title: Blow and Pop Bubbles
-emoji: 🔮
+title: Blowing Bubbles
+emoji: 🌬️
 summary: Watch bubbles drift, then catch one on the wand for your child to pop.
 description: Bubbles shine, wobble and vanish at a touch. Catching one on the wand holds it still, so even a child who cannot walk gets to pop it.
 ageMin: 1
@@ -22,7 +22,7 @@ supplies:
   - materialId: bubble-mix
     label: A bottle of bubble mix with its wand
 hazards: [W-sun]
-safetyNote: Hold the bottle, cap and wand yourself. Soapy paving gets slippery, so play on grass if you can.
+safetyNote: Hold the bottle, cap and wand yourself. Soapy ground gets slippery, so play on grass if you can.
 steps:
   - Kneel beside your child with the breeze behind you both. Blow a cloud of bubbles away from their face and watch them go.
   - Catch one on the wet wand and hold it at tummy height. Look at its colors until a finger pops it.

@@ -1,7 +1,7 @@
 id: bug-hunt
 title: Bug Hunt
 emoji: 🐞
-summary: Peek under, behind and between things to find out where the bugs live.
+summary: On a mild day, peek under, behind and between things to find where the bugs live.
 description: Lift one flat rock and a whole town runs for cover. Minibeasts live in every park and along most walls. The trick is to think like one and look where it is dark and damp.
 ageMin: 3
 ageMax: 7
@@ -22,7 +22,7 @@ supplies: []
 hazards: [W-sun, W-nature]
 safetyNote: Look without touching. Where snakes, scorpions, fire ants or venomous spiders live, lift nothing and watch from the path.
 steps:
-  - Choose a shady edge on a mild day, like the foot of a hedge. Squat together and stare until something moves.
+  - Choose a shady edge, like the foot of a hedge. Squat together and stare until something moves.
   - Let your child pick a small log or rock. Tip it yourself, far edge first, so anything under it runs away from you.
   - Watch one creature for as long as you can. Check its legs, its feelers and how it gets along.
   - Lower the roof gently, then try bark cracks and long grass. Let your child invent a name for each find.

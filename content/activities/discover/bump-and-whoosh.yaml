@@ -21,9 +21,9 @@ benefits:
 supplies: []
 hazards: [W-car]
 steps:
-  - Wait, as a passenger, for the car to jiggle. Say bumpity-bump in a wobbly voice.
+  - Ride along as a passenger and wait for the car to jiggle. Say "bumpity-bump" in a wobbly voice.
   - Sing a long whoosh around every bend. Leave a gap afterward for your child to make any sound back.
-  - Stretch out the word slow as the car brakes, and finish on a crisp stop. Stay silent until it rolls again.
+  - Stretch out the word "slow" as the car brakes, and finish on a crisp "stop." Stay silent until it rolls again.
   - Keep quiet at one bump and see if they fill in. Wind down with a low, sleepy engine hum.
 say:
   - Bumpity-bump!

@@ -1,11 +1,11 @@
 id: catch-the-wind
 title: Catch the Wind
-emoji: 🌬️
+emoji: 💨
 summary: Hold a pillowcase open to the breeze and let your child squash the air out.
 description: Wind is invisible until you trap some. The pillowcase swells into a fat, wobbly pillow of nothing. One pat from your child and it sighs flat again.
 ageMin: 1
 ageMax: 4
-durationMin: 10
+durationMin: 5
 setupMin: 1
 difficulty: easy
 setting: outdoor
@@ -20,12 +20,12 @@ benefits:
   - Squashing the puffed cloth proves there was something inside.
 supplies:
   - materialId: pillowcase
-    label: A thin pillowcase
+    label: A light, tightly woven pillowcase
 hazards: [W-sun]
-safetyNote: Keep the pillowcase off heads. Choose a breezy day, and stay in when gusts could bring branches down.
+safetyNote: Keep the pillowcase off heads. Stay in when gusts could bring branches down.
 steps:
   - Sit your child on open grass and face the breeze together. Point to whatever is moving, like treetops or their hair.
-  - Hold the pillowcase wide open into the wind until it fills. Give it a swoop if it needs help.
+  - Hold the pillowcase wide open into the wind until it fills. On a still day, fill it with one big swoop.
   - Bunch the opening shut and quickly offer the puffy end. Let your child pat or hug it flat, then catch more.
   - Set the last catch free. Hold one corner each and let the cloth flap goodbye.
 say:

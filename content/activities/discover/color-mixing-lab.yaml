@@ -2,7 +2,7 @@ id: color-mixing-lab
 title: Color Mixing Lab
 emoji: 🌈
 summary: Spoon red, yellow and blue water together to make brand-new colors.
-description: Yellow goes in, blue goes in, and somehow green appears. Each hollow of a muffin tin is a fresh experiment. Everything ends up brown, and that is a discovery too.
+description: Yellow goes in, blue goes in, and somehow green appears. Each cup of a muffin tin is a fresh experiment. Everything ends up brown, and that is a discovery too.
 ageMin: 3
 ageMax: 6
 durationMin: 20
@@ -30,8 +30,8 @@ supplies:
     label: 3 teaspoons
 hazards: []
 steps:
-  - Fill three hollows or cups with water, somewhere stains will not matter. Tint them red, yellow and blue, with a spoon in each.
-  - Ask your child to put three spoons of yellow in an empty one. Have them add one of blue and watch closely.
+  - Fill three of the cups with water, somewhere stains will not matter. Tint them red, yellow and blue, with three drops each.
+  - Ask your child to put three spoonfuls of yellow in an empty cup. Have them add one of blue and watch closely.
   - Mix alongside while they try their own pairs. Red with yellow and red with blue are good ones to hint at.
   - Ask for a name for each new shade, like frog or pumpkin soup.
   - Let them mix everything with everything, then pour it away.

@@ -5,7 +5,7 @@ summary: Send a whisper across the room along a tight string.
 description: Two cups and some string really do carry a voice. It sounds as if the speaker is inside your ear. Once the line works, your child finds out how to break it.
 ageMin: 4
 ageMax: 7
-durationMin: 20
+durationMin: 15
 setupMin: 4
 difficulty: medium
 setting: either
@@ -20,23 +20,23 @@ benefits:
   - With one cup each, callers have to take turns to speak.
 supplies:
   - materialId: plastic-cups
-    label: 2 thin, throwaway cups
+    label: 2 thin, disposable cups
   - materialId: string
-    label: 5 m (16 feet) of thin string
+    label: 4 m (13 feet) of thin string
   - materialId: scissors
     label: Pointed scissors, for you only
     adultOnly: true
 hazards: []
-safetyNote: Sit down for calls, somewhere nobody will walk through the line. Use quiet voices, since the cup is on an ear.
+safetyNote: Keep the line near the floor, and drop it if anyone walks by. Use quiet voices, since the cup is on an ear.
 steps:
   - Poke a small hole in the base of each cup yourself, then put the scissors away.
   - Help your child push one end of the string up through each hole. Tie fat knots inside.
-  - Sit on the floor, far enough apart that the line is tight and touches nothing. Murmur an order, like pat your head.
-  - Say over, move your cup to your ear, and obey whatever comes back.
+  - Lie on your tummies, far enough apart that the line is tight and touches nothing. Murmur an order into your cup.
+  - Say "over" when your child has done it. Move your cup to your ear, and obey whatever comes back.
   - Test what stops a message. Let the line sag, then pinch it, then pull it tight and pluck it.
   - Send one last secret each and wind the string around the cups.
 say:
-  - Can you hear me? Over.
+  - Pat your head. Over.
   - The string buzzes when you talk.
 easier: Send animal noises, which are simpler to make out than words.
 harder: Find the quietest whisper that works with the phone but cannot be heard without it.

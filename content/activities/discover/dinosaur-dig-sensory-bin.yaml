@@ -5,7 +5,7 @@ summary: Sweep sand away, bit by bit, to uncover buried dinosaurs.
 description: A spike pokes out of the sand, and something bigger lies below. Your child burrows with their fingers, then brushes like a fossil hunter. Any plastic animals can play the dinosaurs.
 ageMin: 2
 ageMax: 5
-durationMin: 20
+durationMin: 15
 setupMin: 4
 difficulty: easy
 setting: outdoor
@@ -20,11 +20,11 @@ benefits:
   - Short, light brush strokes take a steady wrist.
 supplies:
   - materialId: sand
-    label: About 8 cups (2 liters) of play sand
+    label: About 4 liters (1 gallon) of play sand
   - materialId: toy-animals
-    label: 4 big plastic dinosaurs or animals
+    label: 4 hand-sized plastic dinosaurs or animals
   - materialId: food-containers
-    label: A wide plastic tub
+    label: A big, wide plastic tub
     alternatives: [plastic-bowls]
   - materialId: paintbrush
     label: A dry, chunky paintbrush

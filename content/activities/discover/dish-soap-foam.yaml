@@ -1,7 +1,7 @@
 id: dish-soap-foam
 title: Dish Soap Foam
 emoji: 🧼
-summary: Shake a splash of soapy water into a heap of foam to squish and clap.
+summary: Shake a splash of soapy water into a heap of foam to scoop and squish.
 description: A few spoonfuls of water grow into a whole tub of suds, and your child does the shaking. The foam weighs nothing and crackles as it pops. When it fades, shake up more.
 ageMin: 2
 ageMax: 5
@@ -33,13 +33,13 @@ steps:
   - Put the soap, water and washcloth in the tub, and press the lid on hard. Show how little is inside.
   - Shake it together for a slow count of twenty. Lift the lid with a gasp.
   - Have your child squeeze and scrub the cloth in the tub. Each squeeze makes the foam thicker.
-  - Scoop it out to make white gloves and sleeves. Clap low down and watch the blobs fly.
+  - Scoop it out to make white gloves and sleeves. Pile a hill on the lid for them to flatten.
   - Hold still to hear the last suds crackle, then rinse arms and empty the tub.
 say:
   - It grew and grew!
   - Where did your fingers go?
 easier: Put one puff of foam on your own palm for them to poke.
 harder: See how tall a foam tower they can pile on one hand.
-olderChild: Whip up foam ice creams on your fist and serve them for the little one to squash.
+olderChild: Shape foam sheep on the lid, and baa each time the little one squashes one.
 keywords:
   [washing up liquid, soap suds, bubble foam, messy play, sensory, tuff tray]

@@ -9,10 +9,10 @@ durationMin: 10
 setupMin: 1
 difficulty: easy
 setting: indoor
-playersMin: 1
+playersMin: 2
 playersMax: 3
 mess: low
-adult: nearby
+adult: joins
 moments: [lying-down]
 skills: [Experimenting, Shapes and measuring]
 benefits:
@@ -27,7 +27,7 @@ supplies:
 hazards: []
 safetyNote: Feet stay on the floor for every drop, however much your child wants more height.
 steps:
-  - Lie down where you can see the floor, as the finish judge. Have your child hold out the socks and a flat sheet.
+  - Lie on the floor to judge the finish. Have your child stand and hold out the socks and a flat sheet.
   - Call the drop and announce which landed first. Run it again in case that was luck.
   - Ask them to squash the sheet into a tight ball for a rematch. Listen for both landing together.
   - Leave them the other sheets to fold, twist or tear into new racers.

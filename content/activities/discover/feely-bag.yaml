@@ -26,11 +26,12 @@ supplies:
   - materialId: spoons
     label: A big spoon
 hazards: []
+safetyNote: Keep hold of the pillowcase, so that only arms go inside it.
 steps:
   - Lie back and let your child handle each thing before dropping it into the pillowcase.
   - Gather the top so just one arm fits. Ask them to feel around for the spoon.
   - Greet whatever comes out with a fanfare, right or wrong. Send them back in until the pillowcase is empty.
-  - Swap jobs and think aloud as you grope around. Wonder whether the furry thing might be a real bear.
+  - Swap jobs and think aloud as you feel around. Wonder whether the furry thing might be a real bear.
   - Slip your own hand inside for the last round, and shake theirs when they find it.
 say:
   - Let your fingers do the looking.

@@ -30,7 +30,7 @@ hazards: []
 steps:
   - Fold each sheet in half for strength, tucking in the thin edges. Kneel by your child as they sit in the bath.
   - Show how to bend up the sides and pinch the corners. Let them shape the first boat any way they like.
-  - Launch it and lay in spoon passengers, one by one. Count aloud together until it goes under.
+  - Launch it and count in spoon passengers together until it goes under. If it holds them all, add rain by the handful.
   - Talk about where the water came in. Build the next boat wider, or with taller sides, and try to beat the score.
   - Send the champion through a storm of hand waves. Gather every spoon and scrap of foil before you drain the bath.
 say:

@@ -2,7 +2,7 @@ id: fool-your-eyes
 title: Fool Your Eyes
 emoji: 👀
 summary: Make a thumb jump and a fingertip float, with nothing but your hands.
-description: Each eye sees a slightly different picture, and that lets you play tricks on your brain. These three optical illusions take a little knack. Once they click, your child will want to teach everyone.
+description: Each eye sees a slightly different picture, and that lets you play tricks on your brain. These optical illusions take a few tries. Once they click, your child will want to teach everyone.
 ageMin: 6
 ageMax: 7
 durationMin: 10
@@ -26,7 +26,7 @@ steps:
   - Ask them to touch their two pointer fingertips together, level with their eyes and a forearm's length away.
   - Tell them to gaze past the fingers at something distant. A stubby extra finger appears in the middle.
   - Have them part their fingertips a tiny bit, still gazing beyond. The extra piece floats in the air.
-  - Hold up your own finger for them to tap from above, first with one eye covered and then using both.
+  - Hold up your own finger for them to tap quickly from above, with one eye covered. Try with both eyes, and the misses stop.
   - Let them teach you their favorite, as if you had never heard of it.
 say:
   - Look through your fingers, far, far away.

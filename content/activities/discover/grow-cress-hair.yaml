@@ -1,8 +1,8 @@
 id: grow-cress-hair
-title: Grow Cress Hair
+title: Grow Green Hair
 emoji: 🌱
-summary: Sow cress in a cup with a face, and it grows green hair within a week.
-description: Planting a cress head takes a quarter of an hour today. After that there is something new to see each morning. Roots show in two days, and the first haircut comes in about seven.
+summary: Sow seeds in a cup with a face, and watch its hair come in day by day.
+description: Planting a cress head takes fifteen minutes today. After that there is something to check each morning. Cress needs its first haircut in about a week, and grass in two or three.
 ageMin: 3
 ageMax: 7
 durationMin: 15
@@ -42,7 +42,7 @@ say:
   - There's a tiny plant asleep in each one.
   - What changed while we were sleeping?
 easier: Pack the cup yourself and leave the sprinkling to your child.
-harder: Grow a second cup in a dark cupboard and compare their hair.
+harder: Grow a second cup in a dark closet and compare their hair.
 olderChild: null
 keywords:
   [cress heads, growing cress, planting seeds, gardening, spring, grass head]

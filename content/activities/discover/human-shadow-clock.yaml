@@ -1,13 +1,12 @@
 id: human-shadow-clock
 title: Human Shadow Clock
 emoji: 🕰️
-summary: Trace your child's shadow once an hour and watch it swing around.
-description: Your child stands in the very same footprints, yet their shadow has moved. Four quick tracings over three sunny hours make a human sundial. Guessing where the next one will fall is the game.
+summary: On a sunny day, trace your child's shadow and catch it sneaking out of its outline.
+description: Your child stands in the very same footprints, yet their shadow has moved. Three tracings make the start of a human sundial. In between, you set traps for other shadows and see which ones escape.
 ageMin: 5
 ageMax: 7
-durationMin: 180
+durationMin: 35
 setupMin: 2
-long: project
 difficulty: medium
 setting: outdoor
 playersMin: 2
@@ -17,24 +16,24 @@ adult: joins
 moments: []
 skills: [Noticing nature, Shapes and measuring]
 benefits:
-  - The moving outline is proof that the Earth turns while we play.
-  - Pacing out each shadow shows it growing or shrinking.
+  - The moving outline shows the sun crossing the sky while you play.
+  - Measuring each gap in fingers shows which shadow traveled farthest.
 supplies:
   - materialId: chalk
     label: 2 or more colors of chalk
 hazards: [W-sun]
 safetyNote: Choose a patio or playground where no cars go. Have your child stand with their back to the sun.
 steps:
-  - Find paving that will stay sunny for three hours. Draw around your child's feet.
-  - Trace their shadow while they stand tall, and write the time by its head. Let them give it a face.
-  - Mark one guess each for where the head will be in an hour. Go and do something else.
-  - Come back, fit the feet into the prints, and trace again in a new color. See whose guess was closer.
-  - Repeat twice more, pacing along each shadow to compare lengths.
-  - Walk around the finished clock together. If it stays dry, it will tell the time tomorrow too.
+  - Pick open, paved ground in the early morning or late afternoon, when shadows are long. Draw around your child's feet.
+  - Trace their shadow while they stand tall, and write the time by its head. Each mark a guess for where the head will go.
+  - Have your child trap five other shadows by chalking along their edges. Try a post, a bench and the corner of a roof.
+  - Fit their feet back into the prints after fifteen minutes. Trace the head in a new color and see whose guess was closer.
+  - Check all the traps. Let them measure each escape in fingers, color in the gap, and chalk the new edge.
+  - Trace the head a third time at the half hour. Ask your child to stand where it will be next.
 say:
   - Your feet didn't move, so what did?
-  - This one is much shorter than you are.
-easier: Trace only two shadows, one before lunch and one after.
+  - The bench shadow got out!
+easier: Trace the shadow of one tall post, play for ten minutes, and look again.
 harder: Draw a whole predicted outline, with the right length as well as the right direction.
 olderChild: null
 keywords: [sundial, shadows, shadow tracing, telling time, science, summer]

@@ -1,13 +1,12 @@
 id: ice-block-toy-rescue
 title: Ice Block Toy Rescue
 emoji: 🐧
-summary: Freeze toy animals in the morning, then melt them free in the afternoon.
-description: Your child puts the animals in water and later finds them locked in ice. Warm dribbles slowly free a tail, then a leg. Allow four hours for freezing and twenty minutes for the rescue.
-ageMin: 2
-ageMax: 6
-durationMin: 260
-setupMin: 2
-long: project
+summary: Freeze toy animals at least four hours ahead, then melt them free.
+description: The animals are locked in ice, and only your child can get them out. Warm dribbles slowly free a tail, then a leg. Start it in the morning or the night before.
+ageMin: 4
+ageMax: 7
+durationMin: 20
+setupMin: 240
 difficulty: medium
 setting: either
 playersMin: 2
@@ -21,7 +20,7 @@ benefits:
   - Choosing where to pour next turns melting into a plan.
 supplies:
   - materialId: toy-animals
-    label: 2 or 3 big plastic animals
+    label: 4 or 5 plastic animals
   - materialId: plastic-bowls
     label: 2 wide plastic bowls
   - materialId: water
@@ -31,17 +30,17 @@ supplies:
 hazards: []
 safetyNote: Loose bits of ice can choke, so take each one away as it breaks off. Pause to warm cold fingers.
 steps:
-  - Have your child lay the animals in one bowl. Add water one thumb-width deep, and freeze it for four hours.
+  - Have your child lay the animals in one bowl. Add water one thumb-width deep, and freeze it for four hours or overnight.
   - Bring it out and wet the top, so fingers will not cling. Let your child knock on the ice and tug a tail.
   - Put a cupful of lukewarm water in the second bowl. Show how to spoon it onto one spot until a hollow forms.
-  - Keep dribbling and wiggling until an animal slides free. Tip away the melt and top up the warm bowl as you go.
+  - Keep dribbling and wiggling until an animal slides free. Pour off the melt and refill the warm bowl as you go.
   - Warm each rescued animal in cupped hands, then empty both bowls.
 say:
   - The water went hard!
   - Hold on, tiger, we're coming.
   - That leg is starting to wiggle.
-easier: Run the ice under the tap first, so the animals are nearly loose.
+easier: Run the ice under the faucet first, so the animals are nearly loose.
 harder: Use cold water on one animal and warm on another, and see which gets out first.
-olderChild: Take on the most deeply frozen animal, and do its shivery voice for the little one.
+olderChild: null
 keywords:
   [ice melting, frozen dinosaurs, ice excavation, sensory, science, summer]

@@ -26,10 +26,10 @@ supplies:
     alternatives: [paper]
 hazards: [W-kitchen]
 steps:
-  - Settle your child at a dry table. Have them tear about twenty fleas, each smaller than their little fingernail.
-  - Tell them to rub the side of the cup fast on their hair. Count to fifteen for them.
+  - Settle your child at a dry table, far from any steam. Have them tear about twenty fleas, each smaller than their little fingernail.
+  - Tell them to rub the side of the cup fast on their hair, until the hair starts to lift.
   - Have them lower the rubbed side slowly, until it almost touches the fleas. Listen for the shout.
-  - Call out circus acts to train. Ask for a flea that stands on end, a high jumper, and a chain of two.
+  - Let them train their own acts while you work, rubbing again between tricks. Fleas can stand on end, leap high and hang in chains.
   - Request one last act, where the cup collects every flea and carries them to the trash.
 say:
   - They jumped, and you never touched them!

@@ -1,11 +1,11 @@
 id: leaf-crunch-test
 title: Leaf Crunch Test
 emoji: 🍂
-summary: Squeeze fallen leaves one at a time to find the loudest crunch.
+summary: On a dry fall day, squeeze leaves one at a time to find the loudest crunch.
 description: Some leaves crackle and some fold without a whisper. Your child tests them one by one and starts to spot the noisy kind. The crumbs make confetti for the ending.
 ageMin: 2
 ageMax: 4
-durationMin: 10
+durationMin: 5
 setupMin: 0
 difficulty: easy
 setting: outdoor
@@ -23,10 +23,10 @@ supplies:
     label: About 10 fallen leaves from a tree you know, some dry and some fresh
 hazards: [W-sun]
 steps:
-  - Crouch under a tree on a dry day. Call for hush, then slowly crush a curly brown leaf in your fist.
+  - Crouch under a tree and call for quiet. Slowly crush a curly brown leaf in your fist.
   - Give your child a soft, fresh one to squeeze. Look puzzled at the silence, and offer a dry one.
-  - Let them pick more to test. Shout crunch for the loud ones and whisper floppy for the rest.
-  - Rub the crunchy ones into crumbs and smell your hands. Sprinkle the crumbs around the trunk as the tree's dinner.
+  - Let them pick more to test. Shout "crunch" for the loud ones and whisper "floppy" for the rest.
+  - Rub the crunchy ones into crumbs, down by your knees. Sprinkle them around the trunk as the tree's dinner.
 say:
   - That was the loudest yet!
   - This one just bends.

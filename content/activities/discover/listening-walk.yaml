@@ -1,8 +1,8 @@
 id: listening-walk
 title: Listening Walk
 emoji: 👂
-summary: Stop, cup an ear, and go looking for whatever made that sound.
-description: On this walk your ears choose the route. Each chirp or rustle is a small mystery to track down. It works on foot, in a stroller or on your hip.
+summary: Stop, cup an ear, and look for whatever made that sound.
+description: On this walk your ears do the exploring. Each chirp or rustle is a small mystery to solve. It works on foot, in a stroller or on your hip.
 ageMin: 1
 ageMax: 5
 durationMin: 15
@@ -23,7 +23,7 @@ hazards: [W-sun, W-road]
 steps:
   - Go twenty steps from your door, then stop. Cup your ear and open your eyes wide.
   - Copy the first sound you hear, like a bird, a dog or wind in a tree. Watch which way your child turns.
-  - Head toward it until you can point to the maker. Then go on a little and stop for a new sound.
+  - Look around together until you can point to what made it. Then walk on a little and stop for a new sound.
   - Turn back after four or five. Make each one again on the way home.
 say:
   - Shh, listen.

@@ -1,7 +1,7 @@
 id: lose-your-shadow
 title: Lose Your Shadow
 emoji: 👥
-summary: Try every trick to get away from your shadow, until one finally works.
+summary: On a sunny day, try every trick to get away from your shadow, until one works.
 description: Your child's shadow copies everything and will not let go of their feet. Running fails, and so does shaking. Stepping into the shade feels like winning a magic contest.
 ageMin: 2
 ageMax: 5
@@ -31,7 +31,7 @@ steps:
 say:
   - It's still following you!
   - Where did it go?
-easier: Wiggle your own shadow and let your child stamp on it.
+easier: Wiggle your own shadow and let your child stomp on it.
 harder: Make your two shadows hold hands while your real hands stay apart.
 olderChild: Stand behind the little one and give their shadow extra arms, antlers or wings.
 keywords: [shadows, shadow play, sunny day, light, playground]

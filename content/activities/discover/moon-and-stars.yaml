@@ -1,8 +1,8 @@
 id: moon-and-stars
-title: Moon and Stars Watch
+title: Stargazing
 emoji: 🌙
-summary: Step outside at dusk to spot the first star and cover the moon with a thumb.
-description: Being out after dark is an adventure, even on your own doorstep. The longer you look, the more stars appear. Stargazing works in a city too, on any clear evening.
+summary: On a clear evening, spot the first star and cover the moon with a thumb.
+description: The longer you look, the more stars appear. The brightest ones show even in a city. In winter they come out well before bedtime.
 ageMin: 3
 ageMax: 7
 durationMin: 15
@@ -22,10 +22,10 @@ supplies: []
 hazards: [W-sun]
 safetyNote: Pick a spot you know by day, away from traffic and drops. Stand still whenever you look up.
 steps:
-  - Go out about half an hour after sunset and turn your backs to any lamps. See who spots a star first.
+  - Go out about forty minutes after sunset and turn your backs to any lamps. See who spots a star first.
   - Search for the moon, and trace its shape in the air. If it is not up tonight, pick the brightest star instead.
   - Have your child cover one eye and blot it out with a thumb. Pretend to pinch it and pop it in a pocket.
-  - Play star, planet or plane with each light. Stars twinkle, planets shine steadily, and planes blink and move.
+  - Decide together whether each light is a star, a planet or a plane. Stars twinkle, planets shine steadily, and planes blink and move.
   - Throw the pocketed light back into the sky, make a wish, and go in.
 say:
   - There's another one. It wasn't there before!

@@ -5,7 +5,7 @@ summary: Stir up the filthiest water you can, then invent a way to clean it.
 description: First your child gets to make a swamp. Then they have to undo it, using fingers, patience and a paper filter. Lining up the cups shows how far the water has come.
 ageMin: 5
 ageMax: 7
-durationMin: 40
+durationMin: 30
 setupMin: 4
 difficulty: hard
 setting: outdoor
@@ -36,7 +36,7 @@ steps:
   - Push a paper towel partway into an empty cup and grip it around the rim. Have them pour in a little swamp.
   - Watch the drips, then open the paper and poke what it caught.
   - Leave the rest to stand for ten minutes while they design a thicker filter. Pour only the top of the settled water through it.
-  - Run the best batch through fresh paper once more. Line up the cups from filthy to clearest.
+  - Run the best batch through fresh paper once more. Line up the cups from filthy to clearest, and count pale brown as a triumph.
   - Give all the water to a plant and scrub your hands.
 say:
   - The heavy bits sank all by themselves.

@@ -20,7 +20,7 @@ benefits:
   - Gazing at the settling blobs slows a busy body down.
 supplies:
   - materialId: plastic-bottles
-    label: A small, clear plastic bottle with its lid
+    label: A clear 500 ml (16 oz) plastic bottle with its lid
   - materialId: cooking-oil
     label: Half a cup (120 ml) of cooking oil
   - materialId: water
@@ -32,7 +32,7 @@ steps:
   - Pour the water into the bottle. Ask your child where the oil will end up, then add it while they hold the bottle steady.
   - Let them drip in the coloring. Watch from the side as each drop sinks through the oil, waits, and bursts.
   - Screw the lid on hard yourself. Have them rock the bottle sideways for waves, then turn it upside down.
-  - Dare them to shake until it is all one color. Stand it up and watch the layers creep back.
+  - Dare them to shake until it is all one color. Stand it up and give the layers a few minutes to creep back.
   - Give it one last slow wave, then keep it out of reach for another day.
 say:
   - The oil sneaked back to the top!

@@ -22,12 +22,12 @@ supplies:
   - materialId: bath
     label: A shallow, warm bath
   - materialId: food-containers
-    label: A small, empty plastic tub with a tight lid
+    label: A small, shallow plastic tub with a tight lid
 hazards: []
 steps:
-  - Seal the empty tub and float it by your seated child's feet. This is your whale.
+  - Seal the empty tub and float it beside your seated child's knee, so they need not lean. This is your whale.
   - Press it to the bottom, well clear of their face. Pause, gasp, and slide your hand off.
-  - Rest their hands beside yours for the next dive, so they feel it push. Let go together.
+  - Steady their back with one hand, and let them help with the next dive. Feel the whale push, then let go together.
   - Fill the tub with water for one last dive. This whale is too sleepy to jump, so say good night.
 say:
   - Down goes whale.

@@ -2,7 +2,7 @@ id: rain-catchers
 title: Rain Catchers
 emoji: ☔
 summary: Take a pan out in the rain to hear it ping and catch the drops.
-description: Rain pings on metal, taps on plastic and lands silently on a hand. Your child gets to hear it, collect it and tip it out. Expect everyone to come home soaked and muddy.
+description: Rain pings on metal, taps on plastic and lands silently on a hand. Your child gets to hear it, collect it and tip it out. On a dry day, make the drops yourself with dripping fingers.
 ageMin: 1
 ageMax: 4
 durationMin: 15
@@ -26,11 +26,14 @@ supplies:
     label: A plastic bowl
   - materialId: towel
     label: A towel, left by the door
+  - materialId: water
+    label: A little water, if there is no rain
+    optional: true
 hazards: [W-sun, W-water]
 steps:
   - Dress for wet weather and go out in steady, mild rain. Hold out your palms together until a drop lands.
   - Turn the pan upside down near your child's ear and listen. Swap to the bowl and hear the change.
-  - Flip both over and catch drops. Shake a low, wet branch above them for a sudden downpour.
+  - Flip both over and catch drops. Hunt for fat drips falling from a railing or a bush.
   - Let your child slap the catch and dump it on your feet. Head in for a rub with the towel.
 say:
   - Ping, ping, ping!

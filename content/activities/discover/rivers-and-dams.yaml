@@ -24,14 +24,14 @@ supplies:
     label: A patch of bare soil or damp sand where digging is allowed
     alternatives: [sand]
   - materialId: water
-    label: About 4 liters (1 gallon) of water, in anything that pours
+    label: About 8 liters (2 gallons) of water, fetched a little at a time
   - materialId: spoons
     label: A big, old spoon for each digger
 hazards: [W-sun]
 steps:
-  - Heap up a mountain as high as your child's shin and pat it hard. Scoop a shallow sea two steps away.
+  - Heap up a mountain as high as your child's shin and pat it hard. Scoop a shallow sea one step away.
   - Have your child carve a river from the peak to the sea, pressing its bed smooth with the spoon.
-  - Pour a little water at the top and follow it down. Let them dig out any place where it stalls.
+  - Pour at the top until the ground is soaked and the river runs. Let them dig out any place where it stalls.
   - Build a dam halfway along, as thick as a fist. Add a village of little lumps just below it.
   - Pour slowly until a lake forms, patching leaks as they appear. Count down and let your child poke through the dam.
   - Rebuild with a side channel that might save the village, and flood it again. Fill in the holes before you go.

@@ -5,7 +5,7 @@ summary: Prop up a tray and find out what zooms, what tumbles and what just sits
 description: Let go at the top of a ramp and things move all by themselves. Cars zoom, while a flat sock goes nowhere. Once your child has seen it, they can do the testing while you watch.
 ageMin: 1
 ageMax: 4
-durationMin: 10
+durationMin: 5
 setupMin: 2
 difficulty: easy
 setting: indoor
@@ -24,21 +24,21 @@ supplies:
   - materialId: cushions
     label: 2 cushions
   - materialId: toy-vehicles
-    label: 2 or 3 chunky toy cars, or other things that roll
+    label: 2 or 3 chunky toy cars, or a large ball
     alternatives: [soft-ball]
   - materialId: socks
     label: An adult sock
 hazards: [W-kitchen]
 safetyNote: The ramp is for toys only. Lay it flat if your child tries to stand on it.
 steps:
-  - Turn the tray upside down on the floor and rest one end on a cushion. Aim it away from where you walk.
-  - Sit your child by the high end. Set one roller at the top, open your fingers, and watch it go.
-  - Hand over the rollers and the sock. Cheer from nearby as they let go, fetch and try again.
+  - Turn the tray upside down on the floor and rest one end on a cushion. Aim it at a nearby wall, so nothing rolls underfoot.
+  - Sit your child beside it, within reach of both ends. Set a toy at the top, open your fingers, and watch it go.
+  - Hand over everything, including the sock. Cheer from nearby as they let go, grab and try again.
   - Add the second cushion for a steep grand finale, then park everything on the tray.
 say:
   - Let go. Zoom!
   - Sock is stuck!
-easier: Hold a roller at the top so that one pat sends it off.
-harder: Lay the sock where they think the roller will stop, then test the guess.
-olderChild: Make a tunnel with your legs at the bottom, and send each roller back to the little one.
+easier: Hold a toy at the top so that one pat sends it off.
+harder: Let them pick three more things to test, and guess which ones will go.
+olderChild: Make a tunnel with your legs at the bottom, and send each toy back to the little one.
 keywords: [ramps, car ramp, slopes, trucks, science, independent play]

@@ -41,6 +41,6 @@ say:
   - Will it stay up or go down?
   - Plop! Straight to the bottom.
 easier: Skip the guessing, and call out up or down as each thing lands.
-harder: Find a way to make a metal spoon float without using the bowl.
+harder: Test whether the bowl holds its spoons better piled on one side or laid in the middle.
 olderChild: Make your guess behind your back, and reveal it once the little one has let go.
 keywords: [floating and sinking, science, bath time, water play, experiment]

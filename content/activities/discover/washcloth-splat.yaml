@@ -1,7 +1,7 @@
 id: washcloth-splat
 title: Washcloth Splat
 emoji: 💦
-summary: Drop a dripping washcloth on dry ground and peel it up to see the mark.
+summary: On a warm day, drop a dripping washcloth and peel it up to see the mark.
 description: Toddlers love to drop things, and here it is the whole point. A dry cloth lands without a sound. A soaked one smacks down and leaves a big dark star.
 ageMin: 1
 ageMax: 3
@@ -27,7 +27,7 @@ supplies:
 hazards: [W-sun]
 safetyNote: Use a patio or park path away from cars. Check that it is cool and clear of grit and stones.
 steps:
-  - Sit together on dry paving on a warm day. Drop a dry cloth and listen to nothing much.
+  - Sit together on dry, paved ground. Drop a dry cloth and listen to nothing much.
   - Soak the other cloth and hand it over, dripping. Wait for your child to drop or fling it.
   - Peel it up together and pat the dark shape underneath. Wet it again and pick a fresh spot.
   - Wring out the last drips over their toes. Go back to the first mark and see how it has faded.

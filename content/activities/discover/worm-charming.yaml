@@ -1,8 +1,8 @@
 id: worm-charming
 title: Worm Charming
 emoji: 🐛
-summary: Drum on damp grass with your feet and see if the worms come up.
-description: Gulls patter their feet to bring worms to the surface, and in England people hold contests at it. Your child tries out their own style. A mild day just after rain gives the best chance.
+summary: After rain, drum on the grass with your feet and see if the worms come up.
+description: Gulls patter their feet to bring worms to the surface, and in England people hold contests at it. Your child tries out their own style. Worms do not always answer, but a mild, damp day gives the best chance.
 ageMin: 3
 ageMax: 7
 durationMin: 15

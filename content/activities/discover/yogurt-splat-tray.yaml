@@ -9,10 +9,10 @@ durationMin: 10
 setupMin: 2
 difficulty: easy
 setting: indoor
-playersMin: 1
+playersMin: 2
 playersMax: 3
 mess: high
-adult: nearby
+adult: joins
 moments: []
 skills: [Using the senses, Experimenting]
 benefits:

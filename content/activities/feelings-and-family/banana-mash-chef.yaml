@@ -5,7 +5,7 @@ summary: Peel, squash and stir a banana into a snack your child made themselves.
 description: This is a first recipe, and fists are the main tool. There is no cooking and no way to get it wrong. Some of it will even reach the mouth.
 ageMin: 1
 ageMax: 3
-durationMin: 15
+durationMin: 10
 setupMin: 2
 difficulty: easy
 setting: indoor

@@ -16,8 +16,8 @@ adult: leads
 moments: [bedtime]
 skills: [Feelings and calming, Playing together]
 benefits:
-  - Even, cozy pressure can help a fizzy body slow down.
-  - Your child says more or stop, and sees that you listen.
+  - Even, cozy pressure can help a wound-up body slow down.
+  - Your child says "more" or "stop", and sees that you listen.
 supplies:
   - materialId: blanket
     label: A light blanket, never a weighted one

@@ -9,10 +9,10 @@ durationMin: 15
 setupMin: 2
 difficulty: easy
 setting: indoor
-playersMin: 1
+playersMin: 2
 playersMax: 3
 mess: low
-adult: nearby
+adult: joins
 moments: [lying-down]
 skills: [Feelings and calming, Building]
 benefits:
@@ -31,9 +31,9 @@ safetyNote: Build on the floor, away from heaters and cords. Keep faces uncovere
 steps:
   - Rest where you can see a quiet corner. Have your child fly the cushions there, one per trip, and make a ring.
   - Tell them to line it with the blanket and turn around in it until it fits. They can add one comforting thing.
-  - Call out some bad bird news, like a squirrel took your worm. They squawk and flap home in a huff.
+  - Call out some bad bird news, like "A squirrel took your worm!" They squawk and flap home in a huff.
   - Let them snuggle down and smooth each wing slowly, from shoulder to fingertips. They cheep when they feel better.
-  - Agree on one call for come and cuddle me, and one for not yet. Let them stay as long as they like.
+  - Agree on one bird call for "come cuddle me" and one for "not yet." Let them stay as long as they like.
 say:
   - Those feathers look very ruffled.
   - What would make it even cozier?

@@ -5,7 +5,7 @@ summary: Draw surprises on a park path for strangers, then sit back and count th
 description: Your child makes a present for people they have never met. Chalk footprints lead walkers to a crown, a pair of wings and a dance spot. Watching a grown-up actually twirl is the reward.
 ageMin: 4
 ageMax: 7
-durationMin: 40
+durationMin: 35
 setupMin: 2
 difficulty: easy
 setting: outdoor
@@ -22,10 +22,10 @@ supplies:
   - materialId: chalk
     label: 3 or 4 pieces of chunky chalk
 hazards: [W-sun]
-safetyNote: Choose a park path where chalk is allowed and nobody drives or cycles. Stay together when people pass.
+safetyNote: Choose a park path where chalk is allowed and nobody drives or bikes. Stay together when people pass.
 steps:
-  - Ask your child what might cheer up someone having a gloomy day. Pick three spots, ten steps apart.
-  - Draw a giant crown at the first, with a place to stand. Let them color it while you add the words, you rule.
+  - Ask your child what might cheer up someone having a gloomy day. Pick three spots, ten steps apart, on a path people use.
+  - Draw a giant crown at the first, with a place to stand. Let them color it while you write "You rule!"
   - Make wings at the second and a swirly dance floor at the third. Invite them to invent a fourth.
   - Link the stops by tracing around their feet, then test the whole trail yourselves.
   - Sit nearby and act casual. Nudge each other for every smile, and cheer silently if anyone dances.

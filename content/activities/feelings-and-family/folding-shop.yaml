@@ -1,8 +1,8 @@
 id: folding-shop
-title: The Folding Shop
+title: The Shirt-Folding Shop
 emoji: 👕
 summary: Teach a shirt to hug itself and take a bow, then see if it can stand up.
-description: Your child learns a real store fold with a built-in test. A well-folded shirt stands on its edge all by itself. Getting a whole row to stand takes care, and your laundry gets done.
+description: This fold has a built-in test, because a well-folded shirt stands on its edge. Talk your child through the first one, and the rest are theirs. Getting a whole row to stand takes care, and your laundry gets done.
 ageMin: 5
 ageMax: 7
 durationMin: 15
@@ -23,12 +23,12 @@ supplies:
     label: 5 or 6 clean T-shirts
 hazards: [W-kitchen]
 steps:
-  - Have your child lay one shirt flat on the floor and stroke out the wrinkles.
-  - Call out hug, and hug. They fold each side in to the middle, tucking in the sleeves to make a long rectangle.
-  - Call take a bow, and they bring the neck down to the hem. On curl up, they fold that into three.
+  - Have your child lay one shirt flat on a table or clean floor and smooth out the wrinkles.
+  - Tell them to make it hug itself. They fold each side to the middle, tucking in the sleeves to make a long rectangle.
+  - Have the shirt take a bow, with its neck down to its hem. Then it curls up, folding in half once more.
   - Tell them to stand the bundle on its edge and let go. If it faints, they smooth it out and fold it tighter.
   - Let them work through the pile until the shop has a standing row.
-  - Order each shirt by its color, pay with a compliment, and have it delivered to a low drawer.
+  - Come shopping when the row is ready. Order each shirt by its color and pay with a compliment.
 say:
   - Hug, hug, bow, curl up.
   - Will this one stand or faint?

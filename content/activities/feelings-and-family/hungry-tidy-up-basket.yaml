@@ -1,11 +1,11 @@
 id: hungry-tidy-up-basket
-title: Hungry Tidy-Up Basket
+title: Hungry Clean-Up Basket
 emoji: 😋
 summary: The laundry basket is starving, and it only eats toys off the floor.
-description: Every toy that goes in gets a gobble, a slurp or a polite burp. Your child keeps feeding it to hear what comes next. The clean-up is over before anyone calls it a chore.
+description: Every toy that goes in gets a gobble, a slurp or a polite burp. Your child keeps feeding it to hear what comes next. The tidying is over before anyone calls it a chore.
 ageMin: 1
 ageMax: 5
-durationMin: 10
+durationMin: 5
 setupMin: 0
 difficulty: easy
 setting: indoor
@@ -23,8 +23,9 @@ supplies:
     label: A laundry basket, or a box to play the part
     alternatives: [large-box]
   - materialId: toys
-    label: Whatever toys are on the floor
+    label: Whatever big toys are on the floor
 hazards: []
+safetyNote: Pick up any small pieces yourself before the basket wakes up.
 steps:
   - Sit among the toys and tilt the basket toward your child. Make its tummy rumble, then feed it one with loud munching.
   - Pass them a toy to drop in. Crunch the hard ones, slurp the soft ones, and hiccup now and then.

@@ -2,7 +2,7 @@ id: into-my-arms
 title: Into My Arms
 emoji: 🤗
 summary: Kneel, fling your arms wide, and let your child come charging in for a hug.
-description: German parents call out, who is coming into my arms, and small children come at top speed. Each arrival earns a different kind of hug. Crawling counts just as much.
+description: German parents play this with the call "Who is coming into my arms?" Each arrival earns a different kind of hug. Crawling counts just as much as charging.
 ageMin: 1
 ageMax: 4
 durationMin: 5
@@ -17,7 +17,7 @@ moments: [energy]
 skills: [Playing together, Balance]
 benefits:
   - Leaving and being welcomed back builds trust that you will be there.
-  - Setting off and pulling up again keeps a small body finding its balance.
+  - Every start and stop is practice at staying steady.
 supplies: []
 hazards: [W-space]
 steps:

@@ -5,7 +5,7 @@ summary: Dream up a holiday that only your family has, and celebrate it today.
 description: Every tradition was made up by somebody. Your child founds Backward Day or the Festival of the Cat, with its own flag, outfit and ceremony. Be warned that they will remember it next year.
 ageMin: 4
 ageMax: 7
-durationMin: 75
+durationMin: 50
 setupMin: 3
 long: project
 difficulty: medium
@@ -33,8 +33,8 @@ hazards: []
 steps:
   - Tell your child about a holiday you loved when you were small. Ask what else deserves its own day, and name it.
   - Spend twenty minutes drawing a flag and decorations. Tape them up at your child's height.
-  - Decide on the proper outfit, the official greeting and one rule, such as everyone walks sideways. Go and get dressed.
-  - Take a break, then knock on the room's door and arrive as guests. Parade the flag through your home.
+  - Decide on the official outfit, a greeting and one rule, such as "everyone walks sideways." Go get dressed.
+  - Step out of the room, then knock and arrive as the guests. Parade the flag through your home.
   - Gather for the ceremony. The founder tells how the holiday began, then each person picks a short game for everyone.
   - Close by saying one thing you love about this family. Write the date on the flag and keep it.
 say:

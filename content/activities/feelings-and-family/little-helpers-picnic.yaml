@@ -5,7 +5,7 @@ summary: Pack, carry and share a picnic, with a real job for your child at every
 description: An everyday snack becomes an event when you eat it on the grass. Your child packs it, flattens the blanket and serves you. The time covers the trip, the meal and a lazy play.
 ageMin: 1
 ageMax: 5
-durationMin: 75
+durationMin: 60
 setupMin: 5
 long: outing
 difficulty: easy
@@ -28,10 +28,11 @@ supplies:
   - materialId: paper-bag
     label: A paper bag, to carry it in
 hazards: [W-sun]
+safetyNote: Carry your child or hold hands on the way. Settle well away from traffic and water, and check the grass for litter.
 steps:
   - Hold the paper bag open and let your child drop the fruit in. Travel to a shady patch of grass.
   - Billow your cloth up high and let it settle. Have your child pat down every bump.
-  - Sit, unpack together, and break the fruit into tiny bits. Hold out your hand to be served, and say cheers with each piece.
+  - Sit, unpack together, and break the fruit into tiny bits. Hold out your hand to be served, and say "cheers" with each piece.
   - Lounge and explore for half an hour. Pack up together, and give the cloth a mighty shake before heading home.
 say:
   - In it goes.

@@ -3,7 +3,7 @@ title: Make a Roll-Up Sandwich
 emoji: 🥪
 summary: Flatten, spread, roll and slice a sandwich into little wheels.
 description: This sandwich starts with squashing the bread, which is reason enough to make it. Your child does every step. Slicing the roll reveals a spiral they did not expect.
-ageMin: 4
+ageMin: 5
 ageMax: 7
 durationMin: 15
 setupMin: 3
@@ -22,10 +22,11 @@ supplies:
   - materialId: bread
     label: A slice of soft bread each (wheat-free if needed)
   - materialId: soft-fruit
-    label: Half a ripe banana or 3 soft strawberries each
+    label: Half a very ripe banana each, or another fruit that spreads
   - materialId: table-knife
     label: A blunt table knife
 hazards: []
+safetyNote: Pressed bread is chewy, so keep the wheels thin and eat them in small bites.
 steps:
   - Sit at a clean table with washed hands, and make your own sandwich alongside. Pull off the crusts.
   - Have your child press their slice thin with the heel of their hand.

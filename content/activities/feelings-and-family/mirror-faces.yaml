@@ -26,13 +26,13 @@ safetyNote: Avoid a leaning mirror, which can tip. Hold your child in your arms 
 steps:
   - Bring your child to the mirror and wave at the two people in there.
   - Slide a hand down over your face to reveal a huge smile, and name it. Wipe again for surprised, then sleepy, then sad.
-  - Let their hand do the wiping. Whenever they pull a face of their own, copy it exactly.
+  - Let their hand do the wiping. Whenever they make a face of their own, copy it exactly.
   - Wipe back to happy, squash your cheeks together, and blow the mirror people a kiss.
 say:
   - Happy face!
   - Oh! So surprised.
   - Who is that?
 easier: Just smile, stick out your tongue, and give your child time to try.
-harder: Tell a tiny story, like your tower fell down, and make the face that fits.
+harder: Tell a tiny story, like "your tower fell down," and make the face that fits.
 olderChild: Duck out of view and pop into the mirror with a new feeling for the little one to see.
 keywords: [funny faces, emotions, making faces, copying, expressions]

@@ -1,5 +1,5 @@
 id: mouse-or-elephant-problem
-title: Mouse or Elephant Problem
+title: Mouse or Elephant Problem?
 emoji: 🐘
 summary: Hear about a disaster and decide whether it is mouse, dog or elephant sized.
 description: You wail over a bent cracker and shrug at a dragon on the roof. Your child has to set you straight. Afterward, the family has a friendly way to size up real troubles.
@@ -21,7 +21,7 @@ benefits:
 supplies: []
 hazards: [W-car]
 steps:
-  - Explain the sizes to your child. You can fix a mouse problem yourself, a dog needs some help, and an elephant needs help fast.
+  - Teach your child the three sizes of problem. A mouse is easy to fix, a dog needs help, and an elephant is an emergency.
   - Announce with deep despair that your sleeve is slightly damp. They answer with a squeak, a woof or a trumpet.
   - Mention calmly that a volcano has come up in the bedroom. Let them correct you, and ask what you should do.
   - Mix in true-to-life ones, like being left out of a game. Any size they choose is worth hearing about.

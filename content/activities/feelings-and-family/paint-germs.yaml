@@ -2,7 +2,7 @@ id: paint-germs
 title: Paint Germs
 emoji: 🦠
 summary: Cover your hands in pretend germs and see what it takes to wash them all off.
-description: Real germs are too small to see, so these ones are green. One handshake shows how they travel. A quick rinse shows where they like to hide.
+description: Real germs are too small to see, so ours are green. One handshake shows how they travel. A quick rinse shows where they like to hide.
 ageMin: 3
 ageMax: 6
 durationMin: 10
@@ -26,9 +26,10 @@ supplies:
   - materialId: towel
     label: An old towel
 hazards: []
+safetyNote: Keep an arm around your child if they need a boost to reach the faucet.
 steps:
-  - Push up everyone's sleeves by the tap. Fake a big sneeze, and rub the paint over your own palm.
-  - Greet your child with a handshake, then look at their hand in horror. Let them rub the germs all over both hands.
+  - Push up everyone's sleeves by the faucet. Fake a big sneeze, and rub the paint over your own palm.
+  - Greet your child with a handshake, then look at their hand in mock horror. Let them rub the germs all over both hands.
   - Allow a three-second rinse. Search together for survivors between fingers, around thumbs and by the nails.
   - Add soap and scrub each of those spots for the length of a short song. Do the germs' tiny voices as they slide away.
   - Rinse, dry, and let them inspect your hands just as strictly.

@@ -5,7 +5,7 @@ summary: Your child tucks in a teddy who keeps popping up for one more thing.
 description: For once, someone else will not go to sleep. Your child gets to be the one who pats, shushes and says good night. It is a gentle rehearsal for their own turn.
 ageMin: 1
 ageMax: 4
-durationMin: 10
+durationMin: 5
 setupMin: 1
 difficulty: easy
 setting: indoor
@@ -26,10 +26,10 @@ supplies:
     alternatives: [washcloth]
 hazards: []
 steps:
-  - Make teddy yawn and flop onto the floor. Start to spread the cover, and let your child help.
+  - Lie on the floor and make teddy yawn and flop down beside you. Start to spread the cover, and let your child help.
   - Pat teddy slowly with a long shh, and wait for them to join in. Add a tiny snore.
   - Pop teddy up, asking for one more hug. Once settled again, teddy needs a kiss, and then has cold feet.
-  - Let the third tuck-in work. Creep away together, as quietly as you can.
+  - Let the third tuck-in work. Lie very still together and listen to teddy snore.
 say:
   - Teddy is tired.
   - Uh-oh, awake again!

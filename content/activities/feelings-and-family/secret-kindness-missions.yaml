@@ -5,14 +5,14 @@ summary: Send your agent to do good deeds without getting caught.
 description: Helping is far more thrilling when it is top secret. Your child sneaks off, does something kind and reports back. You are both the spy chief and the baffled person who finds it.
 ageMin: 4
 ageMax: 7
-durationMin: 15
+durationMin: 10
 setupMin: 0
 difficulty: medium
 setting: indoor
-playersMin: 1
+playersMin: 2
 playersMax: 4
 mess: low
-adult: nearby
+adult: joins
 moments: [cooking]
 skills: [Helping and self-care, Feelings and calming]
 benefits:
@@ -24,9 +24,9 @@ safetyNote: Agents keep both feet on the floor and touch nothing sharp or heavy.
 steps:
   - Give your child an agent name in a low voice. Agree on a signal for mission complete, like two coughs.
   - Whisper a job within your view, such as straightening the things by the door. Get very busy with your own work.
-  - Wait for the signal, then discover the deed. Wonder loudly who could have done it, and suspect a passing elf.
+  - Wait for the signal, then look up and discover the deed. Wonder loudly who could have done it, and suspect a passing elf.
   - Issue two more, like clearing one patch of floor or making a seat cozy for someone.
-  - Let them dream up the final mission alone. Search until you spot it, then salute your agent.
+  - Let them dream up the final mission alone. Guess what it was from where you stand, then salute your agent.
 say:
   - Agent Otter, I have a job for you.
   - Who did this? It has made my day.

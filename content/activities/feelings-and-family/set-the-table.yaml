@@ -27,11 +27,12 @@ supplies:
   - materialId: plastic-cups
     label: An empty plastic cup for each person
 hazards: [W-kitchen]
+safetyNote: Start with a bare table, and bring the food over only when your child has finished.
 steps:
   - Stack everything where your child can reach it from the floor. Lay one place as the model.
-  - Call out who is eating, one name at a time. They deliver that person's things and match the model.
-  - Tell them to make one secret mistake while you cook, like an upside-down cup.
-  - Inspect the table with your hands behind your back. Miss the mistake twice, then be scandalized.
+  - Tell your child who is eating, then get back to your cooking. They make a place like the model for each person.
+  - Ask them to finish with one secret mistake, like an upside-down cup.
+  - Inspect the table when you are free, hands behind your back. Miss the mistake twice, then be scandalized.
   - Let them fix it, announce dinner, and show each person to a seat.
 say:
   - Who still needs a spoon?

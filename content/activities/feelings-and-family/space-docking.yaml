@@ -1,11 +1,11 @@
 id: space-docking
 title: Space Docking
 emoji: 🛰️
-summary: Touch palms, drift apart with eyes shut, and try to find each other again.
-description: You are two spaceships that must link up in the dark. Missing by a whisker is funny, and a perfect docking feels like magic. You can only succeed together.
+summary: Touch palms, drift apart, and help your child find you again with their eyes shut.
+description: You are the space station, and your child is a shuttle docking in the dark. Missing by a whisker is funny, and a perfect link feels like magic. The hardest level takes teamwork.
 ageMin: 5
 ageMax: 7
-durationMin: 10
+durationMin: 5
 setupMin: 1
 difficulty: hard
 setting: either
@@ -20,10 +20,10 @@ benefits:
   - Turning without looking makes the body keep track of where it is.
 supplies: []
 hazards: [W-space]
-safetyNote: Move in slow motion, with flat hands at chest height. Peek whenever your child is stepping or turning.
+safetyNote: Keep your own eyes open throughout. Your child moves in slow motion, with flat hands at chest height.
 steps:
   - Kneel facing your standing child and press both palms against theirs. This is docked.
-  - Close your eyes together, drop your hands, and count to three. Float them up slowly until the palms meet.
+  - Hold your hands still while they shut their eyes and drop their arms. Count to three as they float back up to find you.
   - Try level two, where your child takes one step back and then returns, eyes still shut.
   - Add one slow, full turn on the spot for level three. Freeze after a miss, and look at where you both ended up.
   - Talk over what would help, like soft beeps from the space station. Keep trying until you link up.
@@ -31,7 +31,7 @@ steps:
 say:
   - Station to shuttle, come in slowly.
   - What should we try differently?
-easier: Keep your own eyes open and move your hands to meet theirs.
+easier: Drift your hands over to meet theirs.
 harder: Dock in total silence, using just one palm each.
 olderChild: null
 keywords: [cooperative game, trust game, teamwork, space, astronauts]

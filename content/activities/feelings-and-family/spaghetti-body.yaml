@@ -2,7 +2,7 @@ id: spaghetti-body
 title: Spaghetti Body
 emoji: 🍝
 summary: Go stiff like a dry noodle, then soften bit by bit until you are floppy.
-description: Telling a child to relax rarely works, but cooking them does. They tighten up, then let go from the toes upward. You check each part with a gentle wobble.
+description: It is hard to relax on request, but easy to be a noodle. Your child tightens up, then lets go from the toes upward. You check each part with a gentle wobble.
 ageMin: 3
 ageMax: 7
 durationMin: 5

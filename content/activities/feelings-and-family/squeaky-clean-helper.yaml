@@ -9,7 +9,7 @@ durationMin: 5
 setupMin: 1
 difficulty: easy
 setting: indoor
-playersMin: 1
+playersMin: 2
 playersMax: 3
 mess: low
 adult: nearby
@@ -28,8 +28,8 @@ supplies:
 hazards: [W-kitchen]
 safetyNote: Use a cloth with no cleaner on it, because it will get sucked.
 steps:
-  - Seat your child in view with the tray. Wipe it twice, saying squeak, squeak, and leave the cloth there.
-  - Go back to your work, and squeak whenever their cloth moves. Match their speed, and stop dead when they do.
+  - Seat your child in view with the tray. Wipe it twice, saying "squeak, squeak," and leave the cloth there.
+  - Go back to your work, and squeak whenever you see their cloth move. Match their speed, and stop when they do.
   - Deliver a bowl as the next job. Give it a deeper squeak, and the second bowl a tiny one.
   - Collect the clean things and shade your eyes from the shine.
 say:
@@ -38,4 +38,4 @@ say:
 easier: Squeak for any pat or flap of the cloth.
 harder: Ask for the inside, the outside and the very bottom of each bowl.
 olderChild: Take over the squeaks, and try to match the little one's wiping exactly.
-keywords: [chores, cleaning, practical life, montessori, independent play]
+keywords: [chores, cleaning, practical life, montessori, high chair]

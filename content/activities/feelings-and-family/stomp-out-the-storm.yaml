@@ -17,12 +17,12 @@ moments: [energy]
 skills: [Feelings and calming, Rhythm and dance]
 benefits:
   - Your child rehearses a way to be mad that hurts nobody.
-  - Going from heavy stamps to light taps explores loud and soft movement.
+  - Going from heavy stomps to light taps explores loud and soft movement.
 supplies: []
 hazards: [W-space]
 steps:
   - Frown, hunch up, and tell your child that a grumpy cloud is coming. Rumble together, low and growly.
-  - Stamp around the room as the thunder, as hard as you both like. Shout boom with each step.
+  - Stomp around the room as the thunder, as hard as you both like. Shout "boom" with each step.
   - Slow down into rain, patting your legs more and more lightly.
   - Blow the cloud away with three long puffs. Check whether any is left, and storm again if so.
   - Raise your arms into a big round sun, then bring them down around your child.

@@ -1,11 +1,11 @@
 id: teddy-peace-talks
 title: Teddy Peace Talks
 emoji: 🕊️
-summary: Two toys are having a quarrel, and only your child can sort it out.
+summary: Two toys are having an argument, and only your child can settle it.
 description: It is much easier to be wise about someone else's fight. You voice two very unreasonable animals while your child hears both sides. The deal only counts when both toys agree.
-ageMin: 4
+ageMin: 5
 ageMax: 7
-durationMin: 15
+durationMin: 10
 setupMin: 1
 difficulty: hard
 setting: indoor

@@ -1,7 +1,7 @@
 id: thirsty-plant-round
-title: Thirsty Plant Round
+title: Water the Thirsty Plants
 emoji: 🌻
-summary: Check which plants need a drink, and hear them gulp it down.
+summary: On a warm, dry day, find the plants that need a drink and hear them gulp it down.
 description: Your child does the watering and you do the voices. A droopy, croaky plant perks right up and says thank you. A park tree or a tuft of grass is just as grateful.
 ageMin: 2
 ageMax: 5

@@ -28,7 +28,7 @@ steps:
   - Even things up by needing five counts for your own pins. Teach them to lie low as bait, then pounce.
   - Play best of five, and end with the two thumbs having a hug.
 say:
-  - One, two, three, four, thumbs to war!
+  - One, two, three, four, I declare a thumb war!
   - Good match. You got me with that fake.
 easier: Play with your eyes shut, or move your thumb in slow motion.
 harder: Cross arms and wrestle with both hands at the same time.

@@ -31,6 +31,6 @@ say:
   - I have never laughed in my life.
   - Was that a tiny smile?
 easier: Have them last only while you count to five.
-harder: Make the serious player answer every question with the words stinky feet.
+harder: Make the serious player answer every question with "stinky feet."
 olderChild: null
 keywords: [make me laugh, straight face, staring contest, niramekko, silly]

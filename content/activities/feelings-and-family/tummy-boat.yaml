@@ -25,7 +25,7 @@ steps:
   - Lie on your back with your child on your chest, face turned to the side. Rest a hand on them.
   - Breathe in deeply so they rise, and sigh out so they sink. Make five slow waves.
   - Hum one long, low note as the foghorn. Sound it again whenever they pat you.
-  - Let the waves get smaller and smaller. Whisper that the boat is home, and sit up in a cuddle.
+  - Let the waves get smaller and smaller. Whisper that the boat is home, and slide them ashore for a cuddle.
 say:
   - Up we float.
   - Down we go.

@@ -1,11 +1,11 @@
 id: washing-up
-title: Washing Up Station
+title: Washing the Dishes
 emoji: 🍽️
 summary: Set up a wash, dry and stack line with real dishes.
-description: Washing the dishes is a treat when you are two. The cups are real, the smears really come off, and the family uses them at the next meal. Sleeves and floor will get wet.
+description: To a small child, doing the dishes is a treat. The cups are real, the smears really come off, and the family uses them at the next meal. Sleeves and floor will get wet.
 ageMin: 2
 ageMax: 5
-durationMin: 20
+durationMin: 15
 setupMin: 3
 difficulty: easy
 setting: either
@@ -35,7 +35,7 @@ hazards: []
 steps:
   - Spread the towel on the floor with the tray in the middle. Pile the dirty dishes on one side.
   - Show your child one smear, and rub it off slowly. Give them the cloth and the next dish.
-  - Be the inspector on the clean side. Ring ding for a spotless one, and send back any with a comic yuck.
+  - Be the inspector on the clean side. Call "ding" for a spotless one, and send the rest back with a comic "yuck."
   - Swap jobs, and miss an obvious spot for them to catch.
   - Rinse the dishes yourself and empty the tray. Have your child stack them, then mop up with the towel.
 say:
@@ -44,4 +44,4 @@ say:
 easier: Let them dunk and swish, and call that washed.
 harder: Have them wring out the cloth and dry each dish before inspection.
 olderChild: Be the drying machine, and whir and beep as you take each dish from the little one.
-keywords: [washing dishes, doing the dishes, chores, water play, practical life]
+keywords: [washing up, doing the dishes, chores, water play, practical life]

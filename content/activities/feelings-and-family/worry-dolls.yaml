@@ -20,7 +20,7 @@ benefits:
   - Designing a kind face makes the helper truly their own.
 supplies:
   - materialId: paper
-    label: A sheet of paper
+    label: A sheet of paper for every two people
   - materialId: crayons
     label: A few bright crayons
     alternatives: [markers]
