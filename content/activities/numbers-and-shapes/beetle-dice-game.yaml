@@ -30,7 +30,7 @@ hazards: []
 steps:
   - Sketch a key to the rolls. A 6 is body, 5 is head, 4 is wing, 3 is legs, 2 is feeler, 1 is eye.
   - Take turns rolling. Everyone needs a six for a body first, so allow three tries a turn until then.
-  - Draw one part for each roll, but a pair of legs for a three. Eyes and feelers must wait for a head.
+  - Have your child draw the part they roll. A three earns two legs, and eyes and feelers must wait for a head.
   - Aim for two wings, two eyes, two feelers and six legs. Pass if you roll a part you don't need.
   - Call "beetle" when yours is complete, and scuttle it across the table. Name all the unfinished bugs too.
 say:
@@ -39,4 +39,4 @@ say:
 easier: Start everyone with a body and a head already drawn.
 harder: Score a point for each part and add up the totals over three games.
 olderChild: null
-keywords: [beetle drive, dice games, roll and draw, minibeasts, bugs]
+keywords: [beetle drive, cootie, dice games, roll and draw, minibeasts, bugs]

@@ -5,7 +5,7 @@ summary: Try a heap of shoes on the wrong feet until each finds its owner.
 description: Your shoe swallows your child's whole foot, and theirs barely covers your toe. Every fitting gets a laugh and sends one more shoe to the right pile.
 ageMin: 1
 ageMax: 3
-durationMin: 10
+durationMin: 5
 setupMin: 2
 difficulty: easy
 setting: indoor
@@ -34,5 +34,5 @@ say:
   - Just right.
 easier: Use one shoe of yours and one of theirs.
 harder: Ask your child to find each shoe's partner and park them side by side.
-olderChild: Add your own shoes to the heap, then put the whole lot in order from shortest to longest.
+olderChild: Add your own shoes to the heap, then put them all in order from shortest to longest.
 keywords: [shoe sorting, sizes, big and small, matching pairs]

@@ -25,8 +25,8 @@ hazards: [W-kitchen]
 steps:
   - Have your child deal 12 cards face down like the hours of a clock, and one in the middle.
   - Let them keep dealing until each pile has four. Explain that aces are one, jacks eleven and queens twelve.
-  - Tell them to flip the top middle card and lay it face up beside its hour.
-  - Have them flip a card from that hour's pile, take it home, and carry on. Kings go in the middle.
+  - Tell them to flip the top middle card and lay it face up beside its hour. A three goes to three o'clock.
+  - Have them flip a card from that hour's pile and move it to its own hour, and so on. Kings go in the middle.
   - Stop when the fourth king appears. Count the finished hours and deal again to beat that score.
 say:
   - Six goes right at the bottom.

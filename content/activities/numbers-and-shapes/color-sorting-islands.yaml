@@ -30,8 +30,8 @@ supplies:
     alternatives: [plastic-bowls]
 hazards: [W-kitchen]
 steps:
-  - Lay out the islands a step apart, clear of where you walk. Stand a different color of block on each.
-  - Scatter the other blocks around them and give your child the boat.
+  - Sit your child on the floor, clear of where you walk. Lay the islands within their reach, with a different color of block on each.
+  - Scatter the other blocks between the islands, and give your child the boat to slide along.
   - Call for help in a tiny block voice. Show them once how to ferry a block to its matching friend.
   - Keep calling as they sail. If a block lands on the wrong island, have it wonder where its family is.
   - Sound a ship's horn when the sea is empty.

@@ -3,7 +3,7 @@ title: Dice Bingo
 emoji: 🎲
 summary: Choose your own bingo numbers, then roll two dice to cross them off.
 description: Everyone writes their own card, so the luck is partly in your hands. After a game or two, your child starts to notice that some totals come up far more than others.
-ageMin: 5
+ageMin: 6
 ageMax: 7
 durationMin: 20
 setupMin: 2
@@ -38,6 +38,6 @@ say:
   - Seven again! It's always turning up.
   - What do you need for a line?
 easier: Roll just one of the dice and use the numbers one to six.
-harder: Let the roller choose whether to add the dice or take one from the other.
+harder: Let the roller choose whether to add the dice or subtract one from the other.
 olderChild: null
 keywords: [bingo, dice games, lotto, number recognition, adding]

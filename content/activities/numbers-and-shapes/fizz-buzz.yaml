@@ -25,7 +25,7 @@ steps:
   - Start over, but say "buzz" in place of 5, 10, 15 and 20.
   - Groan together and go back to one if anybody says a forbidden number.
   - Speed up once you reach 20 cleanly. Let your child swap "buzz" for a sillier word.
-  - Add "fizz" for 3, 6, 9 and 12 as a grand final. Reach 15 and shout "fizz buzz" together.
+  - Add "fizz" for 3, 6, 9 and 12 as a grand finale. Reach 15 and say "fizz buzz" together.
 say:
   - Thirteen, fourteen, fif... oh no!
   - I can feel a buzz coming.

@@ -13,7 +13,7 @@ playersMin: 2
 playersMax: 5
 mess: low
 adult: joins
-moments: [waiting, lying-down, bedtime]
+moments: [waiting, lying-down]
 skills: [Shapes and measuring, Focus and self-control]
 benefits:
   - Checking a guess against the clock shows that time can be measured.
@@ -22,10 +22,10 @@ supplies: []
 hazards: []
 safetyNote: Sit or lie down before closing eyes, and breathe normally all the way through.
 steps:
-  - Find a clock that shows seconds, such as the one on your phone. Count ten seconds aloud together.
+  - Open the stopwatch on your phone. Watch ten seconds go by, counting them aloud together.
   - Have your child shut their eyes and whisper "ding" when they think ten more have passed.
   - Tell them the real number and let them try again.
-  - Stretch to 30 seconds, then take a turn while they watch the clock.
+  - Stretch to 30 seconds, then take a turn while they press start and stop.
   - Finish with one whole silent minute.
 say:
   - Eight seconds. Your clock runs a little fast!

@@ -1,7 +1,7 @@
 id: heavy-or-light
 title: Heavy or Light
 emoji: ⚖️
-summary: Turn your child into a pair of scales that tips toward the heavier thing.
+summary: Turn your child into a balance scale that tips toward the heavier thing.
 description: With something in each hand, your child creaks, wobbles and tilts. The heavier thing stays on to face a new challenger. Big things do not always win.
 ageMin: 3
 ageMax: 6
@@ -22,18 +22,18 @@ supplies:
   - materialId: toys
     label: 5 toys that fit in one hand, some solid and some fluffy
   - materialId: small-boxes
-    label: An empty cardboard box, bigger than the toys
+    label: An empty, light box that is bigger than the toys
   - materialId: vegetables
-    label: A large potato
+    label: A large potato, as a surprise challenger
     optional: true
 hazards: []
 safetyNote: Kneel to play, and use nothing heavy enough to hurt if it drops.
 steps:
-  - Have your child kneel with both palms out to the sides. Tap their nose to switch the scales on.
+  - Have your child kneel with both palms out to the sides. Tap their nose to switch the scale on.
   - Place a toy on each palm. Ask them to creak and lean toward the heavier side.
   - Keep the heavier toy on and swap the other for a new one. Guess together before each weighing.
-  - Stagger in with the empty box as if it weighs a ton. Let the scales find you out.
-  - Cheer the heaviest thing of all, then take your own turn as the scales.
+  - Stagger in with the empty box as if it weighs a ton. Let the scale find you out.
+  - Cheer the heaviest thing of all, then take your own turn as the scale.
 say:
   - Creeeak. Down goes that side!
   - How can it be so big and so light?

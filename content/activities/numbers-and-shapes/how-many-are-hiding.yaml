@@ -3,8 +3,8 @@ title: How Many Are Hiding?
 emoji: 🐭
 summary: See how many mice are still out, and work out how many are under the cup.
 description: Five pasta mice are playing when a cat comes by. Some dash under the cup. Your child can tell how many without looking, which feels like a magic power.
-ageMin: 4
-ageMax: 6
+ageMin: 5
+ageMax: 7
 durationMin: 10
 setupMin: 1
 difficulty: medium
@@ -37,5 +37,5 @@ say:
   - Can you see through cups?
 easier: Play with three mice.
 harder: Bring out all ten mice.
-olderChild: Be the cat in an expert round with ten mice, and answer before anyone can squeak three times.
+olderChild: null
 keywords: [number bonds, missing number, subtraction, cat and mouse]

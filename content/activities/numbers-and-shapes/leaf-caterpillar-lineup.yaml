@@ -3,9 +3,9 @@ title: Leaf Caterpillar Lineup
 emoji: 🍂
 summary: Lay leaves from biggest to smallest to grow a caterpillar on the ground.
 description: The biggest leaf is the head and the smallest is the tip of the tail. Each new leaf is a meal that has to squeeze into the right place. The caterpillar grows and grows.
-ageMin: 3
-ageMax: 5
-durationMin: 15
+ageMin: 4
+ageMax: 6
+durationMin: 10
 setupMin: 0
 difficulty: medium
 setting: outdoor

@@ -5,7 +5,7 @@ summary: Paint dots on four flat stones and play a counting game from Hawaii.
 description: First your child finds and paints the pieces. Then you take turns tumbling them and counting dots. Any that land blank are a gift to the next player.
 ageMin: 5
 ageMax: 7
-durationMin: 40
+durationMin: 35
 setupMin: 2
 difficulty: medium
 setting: outdoor
@@ -27,10 +27,10 @@ hazards: [W-sun]
 steps:
   - Hunt for four flat stones together and rub them clean.
   - Have your child fingerprint one dot on the first, two on the next, then three and four. The backs stay blank.
-  - Let them dry for 15 minutes while you find and clear a soft patch of ground.
+  - Let them dry for 15 minutes while you go and explore. Then sit down at a soft patch of ground.
   - Take turns cupping all four and letting them tumble from just above the ground. Count the dots that show.
   - Give any blank stones to the next player for one bonus drop. They add those dots to their own turn.
-  - Keep the running scores aloud yourself. The first player to reach 30 wins.
+  - Keep the running scores aloud yourself. The first player to reach 50 wins.
 say:
   - All four face up makes ten!
   - Two blanks for me. Thank you very much.

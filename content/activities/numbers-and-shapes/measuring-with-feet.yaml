@@ -1,11 +1,11 @@
 id: measuring-with-feet
 title: Measuring With Feet
 emoji: 🦶
-summary: Dash while the count lasts, then measure the trip back heel to toe.
+summary: Dash for one second, then measure the trip back heel to toe.
 description: How far can your child get in one second? They guess the distance in their own feet, then wobble back to check. Crawling and going backward set records of their own.
 ageMin: 4
 ageMax: 7
-durationMin: 15
+durationMin: 10
 setupMin: 0
 difficulty: medium
 setting: outdoor
@@ -13,7 +13,7 @@ playersMin: 2
 playersMax: 5
 mess: low
 adult: joins
-moments: [energy]
+moments: []
 skills: [Shapes and measuring, Counting, Balance]
 benefits:
   - Guessing a distance and checking it makes the next guess closer.

@@ -3,7 +3,7 @@ title: Morra
 emoji: 🖐️
 summary: Flash some fingers and call out what you think the total will be.
 description: This quick finger game has been played in Italy since Roman times. Both players show a hand and call a number at once. A round takes five seconds, so there is always time for another.
-ageMin: 5
+ageMin: 6
 ageMax: 7
 durationMin: 5
 setupMin: 0

@@ -1,7 +1,7 @@
 id: muffin-tin-sorting
 title: Muffin Tin Sorting
 emoji: 🧁
-summary: Give every hole in a muffin tin something of its own.
+summary: Give each sock and block its own hole in a muffin tin.
 description: A muffin tin is a row of little beds just asking to be filled. Socks land softly and blocks land with a clang. Then it all tips out for another go.
 ageMin: 1
 ageMax: 3
@@ -22,13 +22,13 @@ supplies:
   - materialId: muffin-tin
     label: A cool, clean muffin tin
   - materialId: socks
-    label: 3 rolled pairs of socks
+    label: 3 adult socks, each rolled into a ball
   - materialId: blocks
     label: 3 large blocks or chunky toys
     alternatives: [toys]
 hazards: [W-kitchen]
 steps:
-  - Fill one row of the tin with socks and the next with blocks. Put it on the floor in your sight.
+  - Put the socks in one row of the tin and the blocks in the next. Set it on the floor in your sight.
   - Let your child empty it, piece by piece or all in one crash.
   - Plop one sock back into a hole, then leave the rest to them. Name each thing as it lands.
   - Count the muffins aloud once all six are in, and order another batch.

@@ -23,8 +23,8 @@ hazards: []
 safetyNote: You need both hands, so settle your child on the floor or buckled in their seat first.
 steps:
   - Make a bunny with each hand, with two fingers up for ears. Show both, then hop them behind your back.
-  - Invite your child to pat your knee. Bring out one bunny, say "one" and let it nuzzle one cheek.
-  - Send out two at the next pat, to nuzzle both cheeks. Mix it up, and now and then send none.
+  - Invite your child to pat your knee. Bring out one bunny, say "one" and let it nuzzle one of their hands.
+  - Send out two at the next pat, to nuzzle both hands. Mix it up, and now and then send none.
   - Let your child give each bunny a pretend nibble. Hop them home one at a time.
 say:
   - One bunny.

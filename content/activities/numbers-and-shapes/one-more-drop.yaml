@@ -25,11 +25,11 @@ supplies:
     label: 2 plastic cups
 hazards: []
 steps:
-  - Hold one empty cup level above the bath, in front of your seated child. Rest your elbow to keep it steady.
-  - Have them scoop with the other cup and pour until yours is half full.
+  - Stand one dry cup on a flat edge of the tub, where your child can reach it sitting down.
+  - Have them scoop with the other cup and pour until the first is half full.
   - Take turns adding a little more, counting each turn. Drips from a fingertip count.
   - Look from the side when it seems full, and find the little dome on top.
-  - Stop at the first dribble and let your child empty the cup over your hand. Try to beat your number.
+  - Stop at the first dribble and let your child tip the cup into the bath. Try to beat your number.
 say:
   - Is there room for one more?
   - It's higher than the cup!

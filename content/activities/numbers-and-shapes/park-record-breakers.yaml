@@ -2,10 +2,10 @@ id: park-record-breakers
 title: Park Record Breakers
 emoji: 🏆
 summary: Tour the park with a measuring string and make a book of its records.
-description: Somewhere in your park are the longest leaf, the widest bench and the thickest post. Your child is the official judge. Each record stands only until they find something better.
-ageMin: 4
+description: Somewhere in your park are the longest leaf, the tallest blade of grass and the thickest post. Your child is the official judge. Each record stands only until they find something better.
+ageMin: 5
 ageMax: 7
-durationMin: 65
+durationMin: 60
 setupMin: 5
 long: outing
 difficulty: medium
@@ -21,7 +21,7 @@ benefits:
   - Hunting for the longest leaf means looking closely at many.
 supplies:
   - materialId: string
-    label: 1 m (3 feet) of string
+    label: 1 m (3 feet) of thin string
   - materialId: paper
     label: A sheet of paper, folded into a booklet
   - materialId: pencil
@@ -30,7 +30,7 @@ hazards: [W-sun, W-nature, W-road]
 safetyNote: Carry the string and pencil yourself between stops, and keep both off play equipment.
 steps:
   - Knot the string at every hand width before you set out.
-  - Choose four records on the way, such as longest leaf, biggest footprint, widest seat and thickest post.
+  - Choose four records on the way, such as longest leaf, biggest footprint, tallest grass and thickest post.
   - Find three entries for the first record. Your child lays the string along or around each and counts the knots.
   - Sit down to draw the record holder on its own page, with its number.
   - Move to a new part of the park for each record. Take a long play break halfway.

@@ -1,8 +1,8 @@
 id: playing-store
 title: Playing Store
 emoji: 🛒
-summary: Price up the toys, open a store and pay with real coins.
-description: Setting up shop is half the fun, and taking your money is the other half. Every coin is worth one, so paying is simple counting. Then your child gets to spend the takings.
+summary: Put prices on the toys, open a store and pay with real coins.
+description: Setting up shop is half the fun, and taking your money is the other half. Every coin is worth one, so paying is simple counting. Then your child gets to spend the earnings.
 ageMin: 4
 ageMax: 7
 durationMin: 35
@@ -34,7 +34,7 @@ steps:
   - Let them price each toy from one to five, using dots or numbers on a tag.
   - Come in with all the coins and buy something. Count the price into their hand.
   - Return as new customers, like a whispering one or one in a rush. Pay one coin short and see if they notice.
-  - Swap jobs when your money runs out. Let them choose what their coins will stretch to.
+  - Swap jobs when your money runs out. Let them choose what they can afford.
   - Stack the coins in fives at closing time to check that all 15 are there.
 say:
   - How much is this fine giraffe?

@@ -10,7 +10,7 @@ setupMin: 0
 difficulty: easy
 setting: either
 playersMin: 2
-playersMax: 2
+playersMax: 3
 mess: low
 adult: leads
 moments: [waiting]

@@ -9,10 +9,10 @@ durationMin: 20
 setupMin: 3
 difficulty: easy
 setting: indoor
-playersMin: 1
+playersMin: 2
 playersMax: 3
 mess: high
-adult: nearby
+adult: joins
 moments: []
 skills: [Shapes and measuring, Counting, Using the senses]
 benefits:

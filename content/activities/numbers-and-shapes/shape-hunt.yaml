@@ -12,7 +12,7 @@ setting: either
 playersMin: 2
 playersMax: 5
 mess: low
-adult: nearby
+adult: leads
 moments: [waiting, cooking]
 skills: [Shapes and measuring, Counting]
 benefits:

@@ -39,7 +39,7 @@ say:
   - Round hole.
   - Flat one.
   - Down it goes!
-easier: Stand each tube halfway in its hole, ready for a push.
+easier: Offer only the tubes, and hold each halfway into its hole, ready for a push.
 harder: Turn the box around after each piece, so the holes change places.
 olderChild: Try each piece in the wrong hole with lots of grunting, until the little one shows you how.
-keywords: [shape sorting, posting, homemade toy, independent play]
+keywords: [shape sorting, posting box, mailbox, homemade toy, independent play]

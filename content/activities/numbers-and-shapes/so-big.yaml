@@ -21,7 +21,7 @@ benefits:
 supplies: []
 hazards: [W-car]
 steps:
-  - Ask how big your child is, using their name. Answer "Sooo big" in a slow voice that climbs.
+  - Ask how big your child is, using their name. Answer "Sooo big" in a slow, climbing voice, with your arms up if there is room.
   - Ask about their little toe next. Squeak "So small" as quickly and lightly as you can.
   - Go back and forth between huge and tiny things, like a bus and an ant. Leave a gap for them to join in.
   - End with your child again, and stretch the answer for one whole breath.

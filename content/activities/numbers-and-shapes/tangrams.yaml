@@ -9,10 +9,10 @@ durationMin: 35
 setupMin: 5
 difficulty: hard
 setting: indoor
-playersMin: 1
-playersMax: 2
+playersMin: 2
+playersMax: 3
 mess: low
-adult: nearby
+adult: joins
 moments: []
 skills: [Shapes and measuring, Problem solving]
 benefits:
@@ -28,9 +28,9 @@ supplies:
     label: A pencil
 hazards: []
 steps:
-  - Cut the square corner to corner yourself. Halve one piece to make two big triangles.
+  - Cut the square corner to corner yourself. Fold one piece in half and cut on the crease, making two big triangles.
   - Have your child fold the other piece's square corner to the middle of its long edge. You cut off that triangle.
-  - Cut the leftover strip across its middle. Split one half into a square and a small triangle.
+  - Cut the leftover strip into two short, matching halves. Cut the pointed end off one, leaving a square and a small triangle.
   - Cut the other half from the middle of its longest edge to the far square corner. You now have seven pieces.
   - Let your child make a cat, a boat or a rocket, with edges touching and no overlaps.
   - Have them trace around the whole picture, jumble the pieces and fit them back in.

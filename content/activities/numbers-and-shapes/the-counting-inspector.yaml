@@ -12,7 +12,7 @@ setting: either
 playersMin: 2
 playersMax: 4
 mess: low
-adult: nearby
+adult: leads
 moments: [cooking, waiting]
 skills: [Counting, Focus and self-control]
 benefits:

@@ -2,11 +2,11 @@ id: three-bears-sorting
 title: Three Bears Sorting
 emoji: 🐻
 summary: Give big things to the big bear and tiny things to the tiny one.
-description: Goldilocks has mixed up everything in the house. Your child hands back the bowls, spoons and socks by size. The bears complain loudly about any that do not suit.
-ageMin: 2
+description: Goldilocks has mixed up everything in the house. Your child hands back the bowls, spoons and socks by size. The bears complain loudly about any that do not fit.
+ageMin: 3
 ageMax: 4
 durationMin: 15
-setupMin: 3
+setupMin: 5
 difficulty: easy
 setting: indoor
 playersMin: 2
@@ -28,6 +28,7 @@ supplies:
   - materialId: socks
     label: 3 socks of different sizes
 hazards: []
+safetyNote: Have your child sit to hand things out, so nobody walks around with a spoon in their mouth.
 steps:
   - Seat the three animals in a row as the bears. Jumble all their things in front of them.
   - Growl for the biggest bowl in the big bear's voice, and let your child deliver it.

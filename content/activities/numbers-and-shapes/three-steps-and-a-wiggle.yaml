@@ -5,7 +5,7 @@ summary: Cross the grass three counted steps at a time, with a wiggle after each
 description: One, two, three, wiggle! The count tells your child just when the silly part is coming. It works on their own feet or riding on your hip.
 ageMin: 1
 ageMax: 4
-durationMin: 10
+durationMin: 5
 setupMin: 0
 difficulty: easy
 setting: outdoor

@@ -5,7 +5,7 @@ summary: Hug tree after tree to find the thinnest and the widest.
 description: Some trunks fit inside two small hands. Others are too wide for both of you together. The search for the biggest hug gives a short stroll a goal.
 ageMin: 1
 ageMax: 4
-durationMin: 15
+durationMin: 10
 setupMin: 0
 difficulty: easy
 setting: outdoor

@@ -5,7 +5,7 @@ summary: Lay stick arrows through a park, then track them to a hidden prize.
 description: Polish children play a tracking game like this, called Podchody. You learn the signs, follow each other's short trails and then mark a long one to lead you back.
 ageMin: 4
 ageMax: 7
-durationMin: 70
+durationMin: 60
 setupMin: 5
 long: outing
 difficulty: medium
@@ -14,7 +14,7 @@ playersMin: 2
 playersMax: 6
 mess: low
 adult: joins
-moments: [energy]
+moments: []
 skills: [Problem solving, Focus and self-control, Noticing nature]
 benefits:
   - Placing a sign means thinking about what the tracker will need.
@@ -24,16 +24,16 @@ supplies:
   - materialId: sticks
     label: About 30 short fallen sticks, gathered there
   - materialId: socks
-    label: A bright sock for the prize flag
+    label: A bright sock for the prize
 hazards: [W-sun, W-road, W-hunt]
 safetyNote: Stay where you can always see your child, away from open water. Walk when carrying sticks.
 steps:
-  - Go to a park with trees and gather sticks. Practice two signs, an arrow for this way and a cross for wrong way.
-  - Have your child sit and face away, in your view. Lay six arrows, five steps apart, and tuck the flag near the last.
-  - Let them track it down. Then watch from a distance as they lay a trail for you.
-  - Play again with a fork, where one branch ends in a cross. Take a rest afterward.
-  - Leave the flag and explore together for ten minutes. At every turn, place an arrow pointing back the way you came.
-  - Have your child follow the signs back to the flag, scattering each one as you pass.
+  - Go to a park with trees and gather sticks. Practice making an arrow for "this way" and an X for "wrong way."
+  - Have your child sit and face away, in your view. Lay six arrows, five steps apart, and tuck the sock near the last.
+  - Let them track it down. Then pretend not to watch as they lay a trail for you.
+  - Play again with a trail that splits, where one branch ends in an X. Take a rest afterward.
+  - Leave the sock there and explore together for ten minutes. At every turn, place an arrow pointing back the way you came.
+  - Have your child follow the signs back to the sock, scattering each one as you pass.
 say:
   - No sign here. Let's go back to the last.
   - Sharp eyes, tracker!

@@ -22,21 +22,21 @@ supplies:
   - materialId: bath
     label: A shallow bath
   - materialId: colander
-    label: A small plastic colander
+    label: A small plastic colander or bowl
     alternatives: [plastic-bowls]
   - materialId: toys
     label: 3 chunky toys that float
 hazards: []
 steps:
-  - Sit your child in the bath and float the toys by their knees. Make one call for help in a tiny voice.
-  - Slide the colander under it and raise it slowly. Tip it back in and pass the lifeboat to your child.
+  - Sit your child in the bath and float the toys by their knees. Have one toy call for help in a tiny voice.
+  - Slide the colander under that toy and raise it slowly. Tip the toy back in and hand your child this lifeboat.
   - Let them swipe, dunk and try again. Nudge strays back, so they can stay seated without leaning.
-  - Line up each rescued toy on the rim. When everyone is ashore, it is your child's turn to be scooped out.
+  - Hold out your hands to take each rescued toy. When everyone is ashore, it is your child's turn to be scooped out.
 say:
   - Help, help!
   - Under and up.
   - Saved!
 easier: Hold the colander while they load the toys in by hand.
 harder: Name one toy to rescue without picking up any of the others.
-olderChild: Sit at the other end and steer toys toward the lifeboat using only small waves.
+olderChild: Kneel beside the tub and do the voices, calling for help and thanking the little one for each rescue.
 keywords: [bath time, fishing, boats, scooping, rescue]

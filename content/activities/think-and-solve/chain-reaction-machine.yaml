@@ -1,13 +1,12 @@
 id: chain-reaction-machine
 title: Chain Reaction Machine
 emoji: ⚙️
-summary: Build a contraption where one small push ends in a great clang.
-description: A car rolls, a row of books topples and a spoon clatters off a pot. It will fail many times first, which is why the run that works gets such a cheer.
+summary: Build a contraption where one small push ends in a great crash.
+description: A ball rolls, a row of books topples and a tower of cups comes clattering down. It will fail many times first, which is why the run that works gets such a cheer.
 ageMin: 5
 ageMax: 7
-durationMin: 65
+durationMin: 45
 setupMin: 5
-long: project
 difficulty: hard
 setting: indoor
 playersMin: 2
@@ -22,23 +21,20 @@ benefits:
   - Changing one thing between runs shows what made the difference.
 supplies:
   - materialId: picture-books
-    label: About 15 stiff books, some small and light
-  - materialId: toy-vehicles
-    label: A big toy car that rolls freely
-    alternatives: [soft-ball]
-  - materialId: pots
-    label: A low metal pot
-  - materialId: spoons
-    label: A metal spoon
+    label: About 15 light, stiff books, most able to stand up closed
+  - materialId: soft-ball
+    label: A ball with a little weight, such as a soccer ball
+  - materialId: plastic-cups
+    label: 6 plastic cups
 hazards: [W-space]
 steps:
-  - Build the ending first, on a hard floor. Have your child rest the spoon on the upturned pot, with its handle poking out.
-  - Stand a tall book where it will fall on that handle and tip the spoon off. Test until it clangs.
-  - Add a row of standing books leading up to it, half a book's height apart. Put the lightest at the start.
-  - Take a break, leaving two books out of the row so an accident cannot topple it all.
-  - Lean the largest book on a stack to make a ramp. Adjust it until the car can knock over one light book.
-  - Aim the ramp at the row, fill the gap and let go. Wherever it stops, ask your child what to change.
-  - Invent one more link or a bend once it works. Name the machine and give it a grand final run.
+  - Build the ending first, on a hard floor. Have your child stack the cups upside down in a pyramid.
+  - Stand a tall book where it will fall on the cups. Let them tip it over to test, then rebuild.
+  - Add a row of about eight standing books leading up to it, half a book's height apart. Put the lightest at the start.
+  - Take two books out of the middle for now, so a bump cannot topple it all.
+  - Lean the largest book on a stack of spares to make a ramp. Adjust it until the ball rolls down and topples one book.
+  - Aim the ramp at the row, fill the gap and let the ball go. Wherever the chain stops, ask your child what to change.
+  - Invent one more link or a bend once it works. Name the machine and give it one last grand run.
 say:
   - It got as far as the fourth book.
   - What's one thing we could change?

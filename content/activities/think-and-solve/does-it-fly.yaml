@@ -2,7 +2,7 @@ id: does-it-fly
 title: Does It Fly?
 emoji: 🕊️
 summary: Raise your finger for things that fly, and keep it down for cows.
-description: In India and Pakistan this is Chidiya Udd, meaning bird, fly. The caller's finger goes up every time, and it is very hard not to follow.
+description: In India and Pakistan this is Chidiya Udd, which means "fly, bird." The caller's finger goes up every time, and it is very hard not to follow.
 ageMin: 4
 ageMax: 7
 durationMin: 5
@@ -23,8 +23,8 @@ hazards: []
 safetyNote: Move hot drinks aside, because whole hands tend to take off.
 steps:
   - Rest one pointer finger each on the table or on a knee.
-  - Call out that sparrows fly, bees fly and helicopters fly. All fingers shoot up for each.
-  - Slip in that cows fly, and raise your own finger anyway. Your child's should stay down.
+  - Call out "Birds fly! Bees fly! Helicopters fly!" You and your child raise your fingers for each one.
+  - Slip in "Cows fly!" and raise your own finger anyway. Your child's should stay down.
   - Ask anyone who is fooled to make the sound of that thing flying. Then pick up the pace.
   - Change callers every ten calls, and end by landing all fingers in a heap.
 say:

@@ -24,8 +24,8 @@ safetyNote: In a clinic waiting room, clean both sets of hands before and after.
 steps:
   - Spread one hand. Let your child press each fingertip to hear its beep, from a deep thumb to a squeaky pinkie.
   - Tap a two-finger code with your other hand, and have them copy it.
-  - Chime for a match, then show the same code with one more on the end. For a slip, buzz softly and show it again.
-  - Swing the vault open for a hug when they reach their limit. Then try a code on their hand.
+  - Say "ding" if they match it, then show the same code with one more press. For a slip, buzz softly and show it again.
+  - Open the lock with a hug after their longest code. Then let them set one on their own hand for you.
 say:
   - Boop, beep, bip. Enter code.
   - Access granted!

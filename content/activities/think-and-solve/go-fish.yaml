@@ -22,12 +22,12 @@ supplies:
   - materialId: playing-cards
     label: A deck of cards, without jokers
 hazards: []
-safetyNote: Play at a table if a baby is about, since chewed cards come apart.
+safetyNote: Play at a table if a baby is around, since chewed cards come apart.
 steps:
   - Deal five cards each. Swirl the rest face down in the middle as the sea.
   - Have everyone lay down any pairs they hold, such as two nines.
   - Let your child ask one player for a card that matches one in their hand. If that player has it, they must hand it over.
-  - Say go fish if you do not have it, and they draw from the sea. Getting the card they asked for earns another turn.
+  - Say "Go fish" if you do not have it, and they draw from the sea. Getting the card they asked for earns another turn.
   - Take turns asking, and lay down each new pair. Anyone with an empty hand draws three more.
   - Count pairs when all the cards are matched. The biggest catch wins.
 say:

@@ -1,7 +1,7 @@
 id: homemade-jigsaw
 title: Homemade Jigsaw
 emoji: 🧩
-summary: Draw a big picture, have it cut into pieces and puzzle it back together.
+summary: Turn your child's drawing into a puzzle for them to put back together.
 description: It is oddly hard to rebuild your own drawing. Whenever the puzzle gets too easy, one more cut makes it new again.
 ageMin: 3
 ageMax: 6
@@ -30,15 +30,15 @@ supplies:
     adultOnly: true
 hazards: []
 steps:
-  - Draw a thick border in one color around the plain side of the cardboard.
+  - Draw a thick border in one color around the edge of your cardboard or paper, on its plain side.
   - Ask your child to fill the inside with a picture, leaving no big blank patches.
-  - Check that they are happy for it to become a puzzle. Cut it into four wavy pieces yourself.
+  - Ask if you may turn it into a puzzle. Cut it into four wavy pieces yourself.
   - Shuffle the pieces and let them rebuild it. Point out that the border always goes on the outside.
   - Halve a piece or two after each success. Finish by solving it yourself while they give hints.
 say:
-  - This red line must carry on somewhere.
+  - This red line must keep going somewhere.
   - You turned it, and there's the face!
-easier: Stop at three pieces, and keep them all the right way up.
+easier: Stop at three pieces, and keep them all right side up.
 harder: Go up to twelve pieces with straight edges, so only the picture helps.
-olderChild: Draw on both sides of your own card, to make a puzzle that stumps the grown-up.
+olderChild: Draw on both sides of your own piece, to make a puzzle that stumps the grown-up.
 keywords: [puzzles, cereal box, recycling, rainy day, quiet time]

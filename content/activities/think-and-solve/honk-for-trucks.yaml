@@ -23,8 +23,8 @@ hazards: [W-car]
 safetyNote: Tell the driver before the honking starts.
 steps:
   - Check what your child can see from their seat. If there are no trucks, pick something else tall, like signs or bridges.
-  - Honk together at the first two that pass.
-  - Whisper not a truck for everything else, and leave the next honk to them.
+  - Call "Honk, honk!" together at the first two that pass.
+  - Whisper "not a truck" for everything else, and leave the next honk to them.
   - Honk at a tree by mistake now and then, so they can set you straight.
   - Agree that the next really big one gets a long goodbye honk.
 say:

@@ -3,7 +3,7 @@ title: Hot and Cold
 emoji: 🌡️
 summary: Steer your child to a secret object using only warmer and colder.
 description: You choose something in plain view, so there is nothing to hide and no need to get up. Your shivers and sizzles are the only clues.
-ageMin: 3
+ageMin: 4
 ageMax: 7
 durationMin: 10
 setupMin: 0
@@ -30,7 +30,7 @@ steps:
 say:
   - Brrr, you're at the North Pole.
   - Warmer, warmer, toasty!
-easier: Choose something big, and add the words keep going or turn around.
+easier: Choose something big, and add hints like "keep going" or "turn around."
 harder: Give a clue only when they ask, with eight to spend.
 olderChild: null
 keywords: [warmer colder, hunt the thimble, tired parent, sick day, searching]

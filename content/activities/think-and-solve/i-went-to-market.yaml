@@ -2,7 +2,7 @@ id: i-went-to-market
 title: I Went to Market
 emoji: 🛒
 summary: Take turns adding to a silly shopping list, reciting it all each time.
-description: It starts with a banana and ends with a banana, a tractor, a smelly boot and a whale. The stranger the shopping, the easier it is to remember.
+description: It starts with a unicorn and ends with a unicorn, a tractor, a smelly boot and a whale. The stranger the shopping, the easier it is to remember.
 ageMin: 4
 ageMax: 7
 durationMin: 10
@@ -21,13 +21,13 @@ benefits:
 supplies: []
 hazards: [W-car, W-kitchen]
 steps:
-  - Say that you went to market and bought one thing.
+  - Start with "I went to market and I bought a unicorn."
   - Have your child repeat the sentence with your item, then add one of their own.
   - Go back and forth, always listing everything in order before adding more.
   - Help with a noise or a first sound when someone blanks. Nobody goes out.
   - Head for the checkout when you both get muddled. Chant the list together, with a beep after each item.
 say:
-  - I went to market and I bought a banana.
+  - What came after the tractor?
   - Picture the whale wearing the boot.
 easier: Recite the list together every time, and stop at five things.
 harder: Shop in alphabet order, starting with an ant and a bus.

@@ -2,10 +2,10 @@ id: kitchen-table-sudoku
 title: Kitchen Table Sudoku
 emoji: 🍽️
 summary: Arrange cups, spoons and socks so no row has two of a kind.
-description: These nine guests are fussy, and none will sit in line with its own twin. It is real sudoku with no numbers, and mistakes just slide to a new seat.
+description: These nine guests are fussy, and none will sit in line with its own twin. It works like sudoku with no numbers, and mistakes just slide to a new seat.
 ageMin: 5
 ageMax: 7
-durationMin: 15
+durationMin: 10
 setupMin: 2
 difficulty: hard
 setting: indoor
@@ -24,13 +24,13 @@ supplies:
   - materialId: spoons
     label: 3 spoons
   - materialId: socks
-    label: 3 rolled socks
+    label: 3 rolled socks, or 3 blocks in their place
     alternatives: [blocks]
 hazards: [W-kitchen]
 steps:
   - Set out a cup, a spoon and a sock in a row. Heap the other six things nearby.
   - Ask your child to build two more rows below it. Every line, across and down, needs one of each.
-  - Have them check by reading each line out to you. Two the same start a squabble, and one must move.
+  - Have them check by reading each line out to you. Two of a kind start a squabble, and one must move.
   - Call out a new puzzle from where you are. Try a spoon in the very middle, with a cup in a top corner.
   - Finish with a tough one, where all three cups run from corner to corner.
 say:

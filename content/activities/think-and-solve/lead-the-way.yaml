@@ -18,7 +18,7 @@ moments: []
 skills: [Memory, Problem solving]
 benefits:
   - Recalling what comes after the blue door builds a map in the mind.
-  - Noticing a wrong turn and mending it grows confidence.
+  - Noticing a wrong turn and fixing it grows confidence.
 supplies: []
 hazards: [W-road, W-sun]
 safetyNote: Your child picks the direction, but you always decide where and when to cross.

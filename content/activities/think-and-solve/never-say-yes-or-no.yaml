@@ -21,10 +21,10 @@ benefits:
 supplies: []
 hazards: [W-car, W-kitchen]
 steps:
-  - Ban the words yes and no. Think up a few escapes together, like I do, never and certainly.
+  - Ban the words "yes" and "no." Think up a few escapes together, like "I do," "never" and "certainly."
   - Fire off easy questions. Ask if your child likes pizza, has a tail or is forty years old.
   - Lay a trap by repeating an answer back, as if you had not quite heard.
-  - Make a gong sound when one slips out, and tell them how many questions they survived.
+  - Make a soft gong sound when one slips out, and tell them how many questions they survived.
   - Take the hot seat yourself. Stop after three turns each.
 say:
   - You're good at this, aren't you?

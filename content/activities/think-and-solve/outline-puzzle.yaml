@@ -5,7 +5,7 @@ summary: Trace around kitchen things and let your child park each one on its sha
 description: Two minutes of tracing makes a brand-new puzzle. Some things only match when they are turned or flipped, which keeps a child thinking while you cook.
 ageMin: 2
 ageMax: 4
-durationMin: 10
+durationMin: 5
 setupMin: 2
 difficulty: easy
 setting: indoor
@@ -32,13 +32,13 @@ supplies:
 hazards: [W-kitchen]
 steps:
   - Lay the five things on the paper and draw boldly around each. Put the pencil out of reach.
-  - Heap them to one side, and put the sheets on the floor or table in front of your child.
+  - Seat your child with the sheets in front of them, and heap the five things to one side.
   - Try a spoon on a wrong outline, shake your head and hand it over. Let them find a parking spot for everything.
-  - Come and inspect when no spaces are left. Turn the sheets around for one more go.
+  - Come and inspect when no spaces are left. Turn the sheets around for one more try.
 say:
   - That space is long and thin.
   - It fit when you turned it!
 easier: Start with just two outlines that look nothing alike.
 harder: Draw the outlines overlapping, so the shapes have to be picked out of a tangle.
-olderChild: Trace a fresh puzzle for the little one, with one trick shape that matches nothing.
+olderChild: Park everything in the wrong spaces for the little one to fix, then try the puzzle with your eyes shut.
 keywords: [shape matching, shadow matching, homemade puzzle, independent play]

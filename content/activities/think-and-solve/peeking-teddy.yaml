@@ -2,10 +2,10 @@ id: peeking-teddy
 title: Peeking Teddy
 emoji: 👀
 summary: Teddy keeps sneaking off to the same two places, with one foot sticking out.
-description: This bear is very bad at staying out of sight. Your child soon learns its habits and goes straight to the usual spots, like a proper detective.
+description: This bear is very bad at staying out of sight. Your child soon learns its habits and goes straight to the usual spots, like a real detective.
 ageMin: 1
 ageMax: 2
-durationMin: 10
+durationMin: 5
 setupMin: 0
 difficulty: easy
 setting: indoor

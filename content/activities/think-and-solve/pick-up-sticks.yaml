@@ -3,7 +3,7 @@ title: Pick-Up Sticks
 emoji: 🥢
 summary: Ease one piece at a time out of a tangled heap without stirring the rest.
 description: A fistful of straws or pencils makes a fine set for this old game, also called mikado. The room goes silent as the easy ones run out.
-ageMin: 4
+ageMin: 5
 ageMax: 7
 durationMin: 10
 setupMin: 1
@@ -26,7 +26,7 @@ hazards: []
 safetyNote: Stay seated, with faces back from the heap and nothing in mouths.
 steps:
   - Sit on a carpet. Have your child hold the bundle upright on the floor, give it a twist and let go.
-  - Ask them to take one piece without making any other move. Loose ones and top ones are the best bet.
+  - Ask them to take one piece without moving any of the others. Loose ones and top ones are the best bet.
   - Show a trick for tight spots. Press one end down, or slide a piece you have already freed underneath.
   - Drop a piece back on the heap if it causes a wiggle. In a group, the next player goes.
   - Keep on until the floor is clear, and try for fewer wiggles next time.

@@ -24,12 +24,12 @@ supplies:
   - materialId: pencil
     label: A pencil
   - materialId: coins
-    label: 4 coins, 2 of one color and 2 of another
+    label: 4 coins or small bricks, 2 of one color and 2 of another
     alternatives: [building-bricks]
 hazards: []
 steps:
   - Draw a big square with no top side, then an X joining its corners. Circle the four corners and the middle.
-  - Put your two coins on the top corners. Your child's go on the bottom corners.
+  - Put your two coins on the top corners. Your child's go on the bottom corners, and they move first.
   - Take turns sliding one of your own coins along a line to the empty circle next to it. There is no jumping.
   - Win by leaving the other player with no move. Wander into a trap yourself early on, with both your coins down one side.
   - Call a draw if nobody is stuck after a couple of minutes. Change ends, and play five games.

@@ -21,14 +21,14 @@ benefits:
 supplies: []
 hazards: [W-space]
 steps:
-  - Power up and list your commands. You know step with a number, turn toward where they point, and grab.
+  - Power up and teach your three commands. They are "step" with a number, "turn" with a pointing finger, and "grab."
   - Have your child choose something across the room for you to fetch.
-  - Obey each order exactly. Make every turn a quarter turn, and grab thin air if you are not quite there.
+  - Obey each order exactly. Make just a quarter turn the way they point, and grab thin air if you are not quite there.
   - Announce an error when something is in your way, or when they use a word you do not know.
   - Ask for two or three orders at once on the next job. Move only when they press your nose.
   - Run low on power at last, and have them steer you to the sofa to recharge.
 say:
-  - Robot does not understand over there.
+  - Robot does not know that word.
   - Error. Wall found. Awaiting orders.
 easier: Start with a target straight ahead, so no turns are needed.
 harder: Have them give the whole program before you start, saying left or right for turns.

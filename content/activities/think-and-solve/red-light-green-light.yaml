@@ -1,7 +1,7 @@
 id: red-light-green-light
 title: Red Light, Green Light
 emoji: 🚦
-summary: Run on green, stop dead on red and try to reach the traffic light.
+summary: Run on green, freeze on red and try to reach the traffic light.
 description: Going is easy, but stopping at full tilt is the real game. The closer your child gets to you, the harder it is to hold still.
 ageMin: 3
 ageMax: 7
@@ -23,9 +23,9 @@ hazards: [W-sun]
 safetyNote: Play on level grass, nowhere near real traffic.
 steps:
   - Stand about 15 big steps from your child. You are the traffic light.
-  - Shout green light and wheel your arms for them to run. Shout red light with both palms out for stop.
+  - Shout "Green light!" and wave them toward you at a run. Shout "Red light!" with both palms out for stop.
   - Inspect them for a moment. Anyone still rolling reverses two steps, beeping.
-  - Mix long greens with very short ones. Add yellow light for slow motion.
+  - Mix long greens with very short ones. Add "Yellow light!" for slow motion.
   - Switch places when they tap your hand, and stop after three turns each.
 say:
   - Green light! Red light!

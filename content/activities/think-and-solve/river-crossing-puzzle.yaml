@@ -5,7 +5,7 @@ summary: Ferry a wolf, a goat and a cabbage across without anyone getting eaten.
 description: This riddle has stumped people for over a thousand years. Acting it out with toys makes every wrong answer end in a very enjoyable munch.
 ageMin: 6
 ageMax: 7
-durationMin: 15
+durationMin: 10
 setupMin: 2
 difficulty: hard
 setting: indoor
@@ -27,15 +27,15 @@ supplies:
   - materialId: towel
     label: A towel for the river
   - materialId: plastic-bowls
-    label: A bowl for the boat
+    label: A bowl for the boat, big enough for either animal
 hazards: [W-kitchen]
 steps:
   - Lay the towel on the floor, with the boat and all three passengers on one side.
   - Make your child the farmer. They row every trip, with one passenger or none.
-  - Give the catch. Left without the farmer, the wolf eats the goat, and the goat eats the cabbage.
+  - Explain the catch. Left without the farmer, the wolf eats the goat, and the goat eats the cabbage.
   - Let them experiment, starting over after each munch. If they are stuck, mention that passengers can ride back too.
-  - Check their answer. Goat goes over, wolf goes over, goat comes back, cabbage goes over, and goat goes over last.
-  - Have them perform the whole crossing for you, with voices.
+  - Check their answer. Take the goat, return alone, take the wolf, bring the goat back.
+  - Finish by taking the cabbage, then going back for the goat. Have them perform the whole crossing for you, with voices.
 say:
   - Which two can be left together?
   - Munch! Poor cabbage. Back to the start.

@@ -22,9 +22,9 @@ supplies: []
 hazards: []
 safetyNote: Act out each win with a soft touch, so no knuckles get hurt.
 steps:
-  - Practice the shapes together. A fist is rock, a flat hand is paper and two spread fingers are scissors.
-  - Show what beats what. Rock blunts scissors, scissors cut paper and paper wraps rock.
-  - Bob your fists as you say the three words, then both show a shape on shoot. Matching shapes mean go again.
+  - Practice the shapes with your child. A fist is rock, a flat hand is paper and two spread fingers are scissors.
+  - Show what beats what. Rock crushes scissors, scissors cut paper and paper covers rock.
+  - Bob your fists as you chant "Rock, paper, scissors," then both show a shape on "shoot." Matching shapes mean go again.
   - Follow a secret habit for a while, such as rock every other turn. Tell your child there is one to catch.
   - Keep score on your spare hands, and stop when someone has all five fingers up.
 say:

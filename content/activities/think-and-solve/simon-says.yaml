@@ -21,8 +21,8 @@ benefits:
 supplies: []
 hazards: [W-space]
 steps:
-  - Tell your child that an order only counts if it begins with Simon says.
-  - Give three or four real ones in a row. Try run on the spot, touch your toes and wobble like jelly.
+  - Tell your child that an order only counts if it begins with "Simon says."
+  - Give three or four real ones in a row, like "Simon says run in place." Have them touch their toes, flap and wobble too.
   - Drop in one without the magic words, in just the same voice.
   - Award your child a point for ignoring it. If they move, Simon gets the point.
   - Speed up, and play to five points. Then let them be Simon, and do what you can from where you are.

@@ -3,8 +3,8 @@ title: Teddy Is Stuck!
 emoji: 🆘
 summary: Find a tool that can reach the teddy stranded in a blanket swamp.
 description: Nobody may step in the swamp, and arms are too short. Your child tests a few tools and may surprise you with a rescue you never thought of.
-ageMin: 2
-ageMax: 4
+ageMin: 3
+ageMax: 5
 durationMin: 10
 setupMin: 2
 difficulty: medium
@@ -20,7 +20,7 @@ benefits:
   - Caring about a pretend emergency keeps your child trying longer.
 supplies:
   - materialId: blanket
-    label: A blanket, folded to about 120 cm (4 feet) square
+    label: A big blanket, folded in half
   - materialId: stuffed-animals
     label: A light teddy
   - materialId: wooden-spoon
@@ -29,7 +29,7 @@ supplies:
     label: A sock
 hazards: [W-space]
 steps:
-  - Spread the blanket and sit the teddy in the middle. Touch the edge and make a sticky, squelching noise.
+  - Spread the blanket and sit the teddy on it, just past your child's longest reach. Touch the edge and make a sticky, squelching noise.
   - Kneel beside the swamp with your child, and lay out the sock and the spoon. Let them try a bare arm first.
   - Wait while they poke, drag and flap. Speak as Teddy, and report what each try does.
   - Count every idea that works, even pushing Teddy out the far side or hauling in the whole swamp.

@@ -2,7 +2,7 @@ id: ten-finger-nim
 title: Ten-Finger Nim
 emoji: 👐
 summary: Fold down one finger or two, and whoever folds the last one wins.
-description: This tiny duel has a secret that wins every time. Once your child works it out, they will want to challenge everyone they know.
+description: This tiny duel has a secret that lets the first player win every time. Once your child works it out, they will want to challenge everyone they know.
 ageMin: 6
 ageMax: 7
 durationMin: 10
@@ -17,7 +17,7 @@ moments: [waiting, lying-down]
 skills: [Problem solving, Counting]
 benefits:
   - Reasoning backward from the finish is a powerful way to crack a puzzle.
-  - Every move is a small take-away sum.
+  - Every move is a small subtraction.
 supplies: []
 hazards: []
 safetyNote: Have your child tap the fingers they choose, and do the folding yourself, so none get bent the wrong way.

@@ -2,7 +2,7 @@ id: the-clever-crow
 title: The Clever Crow
 emoji: 🐦
 summary: Get a toy out of a tall cup without reaching in or tipping it.
-description: An old fable tells of a crow who raised the water in a jug to reach it. Here is a bath time riddle with the same happy flash of understanding.
+description: An old fable tells of a crow who raised the water in a pitcher to reach it. Here is a bath time riddle with the same happy flash of understanding.
 ageMin: 4
 ageMax: 7
 durationMin: 10
@@ -30,7 +30,7 @@ supplies:
 hazards: [W-size]
 steps:
   - Sit your child in the bath with the small cup and the cloth nearby. Drop the toy into the empty tall cup.
-  - Hold that cup upright in front of them. Explain that their finger-and-thumb beak can only peck at the very top.
+  - Hold that cup upright in front of them. Their finger and thumb are a beak that can pinch the toy only at the rim.
   - Let them think. If they are stumped, wonder aloud what that toy does in the water.
   - Caw with delight when they pour water in and float it up. Empty the cup, take away the small one and ask again.
   - Retire each method once it works. They might squeeze the cloth, cup their hands or splash it full.

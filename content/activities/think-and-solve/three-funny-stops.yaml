@@ -5,7 +5,7 @@ summary: Do the same silly thing at the same spots on each lap, then forget one.
 description: Toddlers adore a ritual. By the third time around they know that the bench gets a knock. They will not let you walk past it.
 ageMin: 1
 ageMax: 3
-durationMin: 15
+durationMin: 10
 setupMin: 0
 difficulty: easy
 setting: outdoor
@@ -22,7 +22,7 @@ supplies: []
 hazards: [W-sun, W-nature]
 safetyNote: Make your loop in a park or yard, away from traffic.
 steps:
-  - Choose three things a few steps apart, such as a bench, a tree and a gate.
+  - Choose three things a few steps apart, such as a bench, a tree and a post.
   - Carry or walk your child around them. Knock on the first, hoot at the second and bow to the third.
   - Repeat the lap exactly. Next time, stop at each place and wait for them to start the action.
   - Stroll right past one stop and let them protest. Hurry back to say sorry to it, and finish the round.

@@ -2,7 +2,7 @@ id: tic-tac-toe
 title: Tic-Tac-Toe
 emoji: ⭕
 summary: Take turns marking a grid, and be first to get three in a row.
-description: Noughts and crosses fits on the back of a receipt. A game takes under a minute, so a loss is quickly followed by another chance.
+description: Also called noughts and crosses, it fits on the back of a receipt. A game takes under a minute, so a loss is quickly followed by another chance.
 ageMin: 5
 ageMax: 7
 durationMin: 10
@@ -30,7 +30,7 @@ steps:
   - Draw two lines down and two across, making nine spaces.
   - Let your child put an X in any space. Answer with an O.
   - Keep alternating until someone has three in a line, across, down or corner to corner. They strike it through.
-  - Say why out loud when you cut off their row. A full grid with no line is a point for the cat.
+  - Say why out loud when you cut off their row. A tie is called a cat's game, so the cat gets that point.
   - Change who starts each game. See whether your child, you or the cat gets to five first.
 say:
   - You have two there, so I'd better block.

@@ -3,7 +3,7 @@ title: Topsy-Turvy Toys
 emoji: 🔄
 summary: Everything has landed upside down, and your child sets it right.
 description: The truck has its wheels in the air and the bear is on its nose. Toddlers know how things should look, and they love fixing a mistake.
-ageMin: 1
+ageMin: 2
 ageMax: 3
 durationMin: 5
 setupMin: 1
@@ -25,13 +25,13 @@ hazards: [W-kitchen]
 steps:
   - Spread the toys upside down across a patch of floor in your view.
   - Gasp and point. Turn one over for your child to see, and make it sigh with relief.
-  - Cry out in the voice of another toy as you get on with your work. Give a vroom or a moo when they right it.
+  - Cry out in the voice of another toy while you cook. Give a vroom or a moo when they right it.
   - Admire the scene when all five are upright. They may want to flip them back for you to find.
 say:
   - Upside down!
   - Turn me over!
   - Ahh, that's better.
-easier: Hand them one toy at a time, wrong way up.
+easier: Hand them one toy at a time, upside down.
 harder: Set out ten toys with only three flipped, for them to spot.
 olderChild: Be the mischief elf who flips one toy back whenever the little one looks away.
 keywords: [upside down, what's wrong, independent play, silly]

@@ -3,9 +3,9 @@ title: Toy Car Maze
 emoji: 🚗
 summary: Tape a grid of lanes, block some off and find a way to drive across.
 description: The lanes stay put, but the roadblocks move. That turns one bit of taping into dozens of mazes, and your child can soon set their own.
-ageMin: 3
+ageMin: 4
 ageMax: 6
-durationMin: 20
+durationMin: 15
 setupMin: 5
 difficulty: medium
 setting: indoor
@@ -31,7 +31,7 @@ hazards: [W-kitchen]
 steps:
   - Press four strips on the floor, evenly spaced, and four across them to make a grid of nine squares.
   - Have your child park at one corner. Home is the opposite corner.
-  - Put the blocks on lanes between crossings, leaving one winding way through. They drive home, staying on the tape and reversing at roadblocks.
+  - Put the blocks on lanes between crossings, leaving a way through. They drive home, staying on the tape and reversing at roadblocks.
   - Tell them to move two blocks and find the way back. If every lane is shut, they may tow one block away.
   - Close the town for the night by peeling up the lanes together.
 say:

@@ -5,7 +5,7 @@ summary: Each picture clue leads to the next, and the last leads to the treasure
 description: Five quick sketches send your child racing around your home. Bad drawing only makes the puzzle better, and no reading is needed.
 ageMin: 3
 ageMax: 7
-durationMin: 20
+durationMin: 15
 setupMin: 6
 difficulty: medium
 setting: indoor
@@ -29,14 +29,15 @@ supplies:
     alternatives: [picture-books]
 hazards: [W-hunt]
 steps:
-  - Sketch one place on each piece, such as the table, the doormat and the sofa. Stack them in order.
-  - Keep the first. Put the second at the place the first shows, and so on, with the treasure at the last place.
+  - Sketch one place on each piece, such as the table, the doormat and the sofa. Number them 1 to 5.
+  - Have your child cover their eyes. Keep clue 1, and tuck clue 2 in the place that clue 1 shows.
+  - Put clue 3 in the place that clue 2 shows, and so on. The treasure goes in the place on clue 5.
   - Hand your child the first clue and follow along. Let them try a wrong idea before you offer a hint.
-  - Enjoy the treasure together on the spot. Then let them reuse the clues to lay a trail for you.
+  - Enjoy the treasure together on the spot. Then let them hide it for you and hand you the matching clue.
 say:
   - Where have you seen something that shape?
   - Another clue! The trail goes on.
 easier: Use three clues, each left in plain view.
-harder: Add riddles in place of pictures, such as I have four legs but never walk.
+harder: Add riddles in place of pictures, such as "I have four legs but never walk."
 olderChild: null
 keywords: [clue hunt, picture clues, pirates, rainy day, birthday]

@@ -8,21 +8,21 @@ ageMax: 3
 durationMin: 5
 setupMin: 0
 difficulty: easy
-setting: either
+setting: indoor
 playersMin: 2
 playersMax: 4
 mess: low
 adult: leads
-moments: [car, lying-down]
+moments: [lying-down]
 skills: [Focus and self-control, Talking and listening]
 benefits:
   - Saving a squeal for the right moment is the start of self-control.
   - Every sound gets an answer, which invites more sounds.
 supplies: []
-hazards: [W-car]
-safetyNote: Only pretend to sleep, and keep one eye on your child.
+hazards: []
+safetyNote: Only pretend to sleep, and keep one eye on your child. Sit up if you start to feel drowsy.
 steps:
-  - Give a big yawn where your child can see or hear you. Droop your head and begin a whistling snore.
+  - Lie on the floor beside your child and give a big yawn. Let your eyes droop and begin a whistling snore.
   - Wake at any noise they make, even a grunt. Splutter, look around and wish them good morning.
   - Nod off again in the middle of a word. Wake gently for a small sound and wildly for a big one.
   - Keep it going for six or seven naps, then stretch and stay awake.
@@ -33,4 +33,4 @@ say:
 easier: Wake by yourself after three snores, until they catch on.
 harder: Ask them to wait for three whole snores before they shout.
 olderChild: Count the snores on your fingers, then signal the little one to shout with you.
-keywords: [car games, road trip, tired parent, cause and effect, snoring]
+keywords: [sleeping game, tired parent, sick day, cause and effect, snoring]

@@ -1,11 +1,11 @@
 id: where-did-the-ball-go
 title: Where Did the Ball Go?
 emoji: 🔴
-summary: A ball rolls out of sight behind a screen, and your child hurries to meet it.
+summary: A ball rolls out of sight behind the cushions, and your child hurries to meet it.
 description: At first, toddlers search where the ball disappeared. After a few rolls they start heading for the other end, and they are thrilled to be right.
 ageMin: 1
 ageMax: 2
-durationMin: 10
+durationMin: 5
 setupMin: 2
 difficulty: easy
 setting: indoor
@@ -26,15 +26,15 @@ supplies:
     alternatives: [large-box]
 hazards: [W-space]
 steps:
-  - Stand the cushions end to end to make a screen, leaving a lane between them and a wall.
-  - Sit at one end, with your child out in front of the screen. Show the ball, then roll it slowly down the lane.
+  - Stand the cushions on edge, end to end, on a carpet. Leave a lane for the ball between them and a wall.
+  - Sit at one end and steady them, with your child out in front. Show the ball, then roll it slowly down the lane.
   - Look puzzled until it pops out. Let them crawl or run to get it and bring it back.
   - Pause before each new roll, to see if they set off early. Let them send the last one through themselves.
 say:
   - Bye-bye, ball.
   - Where is it?
   - You knew!
-easier: Make the screen shorter, so the ball is gone for only a blink.
-harder: Now and then roll so softly that it stops behind the screen.
-olderChild: Do the rolling, then dash to the far end and try to get there before the ball.
+easier: Use one cushion, so the ball is gone for only a blink.
+harder: Now and then roll so softly that it stops while out of sight.
+olderChild: Kneel at the far end, and now and then send the ball back the way it came for a surprise.
 keywords: [baby games, ball games, crawling, fetch]
