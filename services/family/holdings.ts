@@ -56,7 +56,7 @@ export const readOnly = (holdings: Holdings, keys: FamilyKey[]): Holdings => ({
 });
 
 /** The lengths spare a launch from serializing a long history. */
-const isSame = (a: unknown, b: unknown) =>
+export const isSame = (a: unknown, b: unknown) =>
   !(Array.isArray(a) && Array.isArray(b) && a.length !== b.length) &&
   JSON.stringify(a) === JSON.stringify(b);
 

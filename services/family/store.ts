@@ -4,6 +4,7 @@ import {addingChild, deletingChild} from './children';
 import {familyOf, keysOf, withValue} from './collections';
 import {
   type Holdings,
+  isSame,
   nothingKnown,
   refreshed,
   troublesOf,
@@ -36,10 +37,13 @@ export function createFamilyStore(
 
   function publish(next: Holdings) {
     holdings = next;
+    const troubles = troublesOf(next);
     snapshot = {
       ready: true,
       family: familyOf(next.collections),
-      troubles: troublesOf(next),
+      troubles: isSame(troubles, snapshot.troubles)
+        ? snapshot.troubles
+        : troubles,
     };
     listeners.forEach(listener => listener());
   }

@@ -13,6 +13,8 @@ const FOLDER = '/Documents/playsprig';
 /** The last is an Android whose every rename falls back to copy and delete. */
 export const PLATFORMS = ['iOS', 'Android', 'Android, copying'];
 
+export const changesAFile = label => /^(open|write|rename|delete) /.test(label);
+
 let disk;
 
 /** Makes a new disk the one in use. `files` maps each name to its text. */

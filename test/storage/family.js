@@ -93,4 +93,10 @@ export async function openStore(storage, migrations) {
   return store;
 }
 
+export const reopened = async storage =>
+  (await openStore(storage)).getSnapshot();
+
 export const untroubled = family => ({ready: true, family, troubles: []});
+
+/** Much quicker than `toEqual`, for checks that run thousands of times. */
+export const isSame = (a, b) => JSON.stringify(a) === JSON.stringify(b);

@@ -1,9 +1,6 @@
-/* global jest */
 import {createFileStorage} from '../../services/device/fileStorage';
 import {openStore} from './family';
 import {mount} from './fakeFileSystem';
-
-jest.mock('@dr.pogodin/react-native-fs', () => require('./fakeFileSystem'));
 
 /** Starts the app anew: the production store over the production storage. */
 export function launch(disk, migrations) {
@@ -31,4 +28,5 @@ export function cutShort(disk, name) {
   return disk.files.get(name);
 }
 
-export const allText = disk => [...disk.files.values()].join('\n');
+export const filesMatching = (disk, pattern) =>
+  [...disk.files.keys()].filter(name => pattern.test(disk.files.get(name)));

@@ -10,8 +10,8 @@ import {
   FIRST_RUN,
   KEYS,
   openStore,
+  reopened,
   untroubled,
-  WITHOUT_BEN,
 } from './family';
 
 jest.mock('../../utils/log');
@@ -21,8 +21,6 @@ async function setUp(initial = FAMILY) {
   const save = jest.spyOn(storage, 'save');
   return {storage, save, store: await openStore(storage)};
 }
-
-const reopened = async storage => (await openStore(storage)).getSnapshot();
 
 describe('opening', () => {
   test('a fresh install is a first run, and writes nothing', async () => {
@@ -111,9 +109,10 @@ describe('update', () => {
     'after %s, only what changed has a new identity',
     async (_, act, changed) => {
       const {store} = await setUp();
-      const before = store.getSnapshot().family;
+      const {family: before, troubles} = store.getSnapshot();
       await act(store);
       const after = store.getSnapshot().family;
+      expect(store.getSnapshot().troubles).toBe(troubles);
       expect(KEYS.filter(key => after[key] !== before[key])).toEqual(changed);
     },
   );
@@ -154,89 +153,5 @@ describe('addChild', () => {
       `up to ${MAX_CHILDREN}`,
     );
     expect(await storage.load('children')).toHaveLength(MAX_CHILDREN);
-  });
-});
-
-describe('deleting', () => {
-  test('a child takes their records, and leaves the others', async () => {
-    const {store, storage} = await setUp();
-    await store.deleteChild('id-ben');
-    expect(store.getSnapshot()).toEqual(untroubled(WITHOUT_BEN));
-    expect(await reopened(storage)).toEqual(untroubled(WITHOUT_BEN));
-  });
-
-  test.each([
-    ['abc', 'a', 'b'],
-    ['abc', 'c', 'c'],
-    ['abc', 'acb', 'cb'],
-    ['abc', 'cab', 'cb'],
-    ['a', 'a', ''],
-  ])(
-    'a, of children %j with %j playing, leaves %j playing',
-    async (ids, playing, left) => {
-      const selection = ([selectedChildId = null, ...companionIds]) => ({
-        ...FAMILY.settings,
-        selectedChildId,
-        companionIds,
-      });
-      const {store, storage} = await setUp({
-        children: [...ids].map(id => child(id, 'Kid')),
-        settings: selection(playing),
-      });
-      await store.deleteChild('a');
-      expect(await storage.load('settings')).toEqual(selection(left));
-    },
-  );
-
-  test('a child takes their invalid records, and nobody else’s', async () => {
-    const others = [
-      entry('o1', 'id-missing'),
-      {...entry('o2', 'id-ada'), rating: 9},
-      {id: 'o3'},
-      null,
-    ];
-    const his = [
-      {...entry('b1', 'id-ben'), rating: 9},
-      {childId: ['id-ben']},
-      {note: 'Benedict won'},
-    ];
-    const {store, storage} = await setUp({
-      ...FAMILY,
-      children: [
-        ...FAMILY.children,
-        {id: 'id-ben'},
-        {name: 'Benedict'},
-        {name: 'Cy'},
-      ],
-      history: [...his, ...others],
-    });
-    await store.deleteChild('id-ben');
-    expect(await storage.load('history')).toEqual(others);
-    expect(await storage.load('children')).toEqual([
-      FAMILY.children[0],
-      {name: 'Cy'},
-    ]);
-  });
-
-  test('everything leaves no key, even of a newer release', async () => {
-    const {store, storage} = await setUp({
-      ...FAMILY,
-      settings: {schemaVersion: 2},
-      stickers: ['star'],
-    });
-    await store.deleteEverything();
-    expect(store.getSnapshot()).toEqual(untroubled(FIRST_RUN));
-    expect(await storage.keys()).toEqual([]);
-  });
-
-  test.each([
-    ['a child', store => store.deleteChild('id-ben')],
-    ['everything', store => store.deleteEverything()],
-  ])('%s deletes nothing when the write fails', async (_, act) => {
-    const {store, storage} = await setUp();
-    storage.failNextWrite();
-    await expect(act(store)).rejects.toThrow();
-    expect(store.getSnapshot()).toEqual(untroubled(FAMILY));
-    expect(await reopened(storage)).toEqual(untroubled(FAMILY));
   });
 });
