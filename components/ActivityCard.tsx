@@ -1,5 +1,6 @@
 import {memo, type ReactNode} from 'react';
 import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {CATEGORIES} from '../config/categories';
 import {RADIUS, SPACE} from '../config/scales';
 import type {Activity} from '../rules/activity';
@@ -93,8 +94,15 @@ export const ActivityCard = memo(
   },
 );
 
-/** Grows with the text, but always leaves the next card peeking in. */
-const useTileWidth = () => Math.min(164 * useWindowDimensions().fontScale, 260);
+/** On a phone the second tile runs off the edge, which shows that the shelf scrolls. */
+function useTileWidth() {
+  const {width} = useSafeAreaFrame();
+  const {fontScale} = useWindowDimensions();
+  return Math.min(
+    Math.max(188, Math.min(width / 2, 220)) * fontScale,
+    width * 0.8,
+  );
+}
 
 /** An activity as a picture card on a shelf. */
 export const ActivityTile = memo((props: Props) => {

@@ -6,7 +6,12 @@ import {Tap} from './Tap';
 import {Text} from './Text';
 import {useTheme} from './useTheme';
 
-export type Action = {label: string; onPress(): void};
+export type Action = {
+  label: string;
+  /** What a screen reader hears, when the label alone would be unclear. */
+  spoken?: string;
+  onPress(): void;
+};
 
 type Props = Action & {
   hue?: Hue;
@@ -50,8 +55,6 @@ export function Button({
 }
 
 type LinkProps = Action & {
-  /** What a screen reader hears, when the label alone would be unclear. */
-  spoken?: string;
   color: string;
   icon?: IconName;
 };

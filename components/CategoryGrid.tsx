@@ -56,5 +56,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.xs,
     borderRadius: RADIUS.section,
   },
-  name: {marginTop: SPACE.sm},
+  name: {marginTop: SPACE.sm, fontSize: 16},
 });

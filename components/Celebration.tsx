@@ -15,7 +15,7 @@ import {Icon} from './Icon';
 import {useEntrance} from './useEntrance';
 import {useTheme} from './useTheme';
 
-export const CELEBRATION_MS = 1600;
+export const CELEBRATION_MS = 1400;
 
 const SIZE = 160;
 const CONFETTI = ['🎉', '⭐', '🌱', '💛', '🎊', '🌟', '🌼'];
@@ -57,6 +57,7 @@ function Confetto({time, place}: PieceProps) {
 
 /** Plays over the screen, which stays usable underneath. */
 export function Celebration() {
+  const {page} = useTheme();
   const disc = useEntrance(spring);
   const tick = useEntrance(springLater);
   const time = useEntrance(drift);
@@ -71,7 +72,11 @@ export function Celebration() {
     <View
       aria-hidden
       testID="celebration"
-      style={[StyleSheet.absoluteFill, styles.stage]}>
+      style={[
+        StyleSheet.absoluteFill,
+        styles.stage,
+        {backgroundColor: `${page}D9`},
+      ]}>
       <View style={styles.sky}>
         {CONFETTI.map((emoji, place) => (
           <Confetto key={emoji} time={time} place={place} />

@@ -12,6 +12,7 @@ type Props = Action & {emoji?: string; role?: TapRole; on?: boolean; hue?: Hue};
 
 export function Chip({
   label,
+  spoken = label,
   emoji,
   role,
   on = false,
@@ -22,7 +23,7 @@ export function Chip({
   const {fill, onFill} = theme.hues[hue];
   return (
     <Tap
-      label={label}
+      label={spoken}
       role={role}
       on={on}
       onPress={onPress}

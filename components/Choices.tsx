@@ -3,9 +3,10 @@ import {ChipField} from './Field';
 
 type Props<T extends string> = {
   label: string;
+  aside?: string;
   hint?: string;
   options: readonly T[];
-  labels: Record<T, {label: string; emoji?: string}>;
+  labels: Record<T, {label: string; spoken?: string; emoji?: string}>;
   chosen: readonly (T | null)[];
   onToggle(option: T): void;
 };
@@ -23,8 +24,7 @@ export function Choices<T extends string>({
         <Chip
           key={option}
           role="checkbox"
-          label={labels[option].label}
-          emoji={labels[option].emoji}
+          {...labels[option]}
           on={chosen.includes(option)}
           onPress={() => onToggle(option)}
         />

@@ -85,7 +85,6 @@ export function HeroBar({hue, onBack, children}: BackProps & CurveProps) {
 
 type PillProps = Action & {
   hue: Hue;
-  spoken?: string;
   before?: ReactNode;
   icon: IconName;
 };
@@ -189,7 +188,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: 23,
   },
-  row: {minHeight: 46},
+  row: {minHeight: 46, alignContent: 'center'},
   ends: {justifyContent: 'space-between'},
   field: {marginTop: SPACE.md},
   title: {flexGrow: 1, flexShrink: 1},

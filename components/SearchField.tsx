@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {PINNED_TEXT_SCALE, RADIUS, SPACE} from '../config/scales';
 import {RoundButton} from './Button';
@@ -6,12 +7,21 @@ import {Row} from './Layout';
 import {Input} from './TextField';
 import {useTheme} from './useTheme';
 
-type Props = {query: string; onChange(query: string): void; onFocus(): void};
+type Props = {query: string; onChange(query: string): void};
 
-export function SearchField({query, onChange, onFocus}: Props) {
-  const {card, muted} = useTheme();
+export function SearchField({query, onChange}: Props) {
+  const {card, muted, hues} = useTheme();
+  const [focused, setFocused] = useState(false);
   return (
-    <Row fill style={[styles.field, {backgroundColor: card}]}>
+    <Row
+      fill
+      style={[
+        styles.field,
+        {
+          backgroundColor: card,
+          borderColor: focused ? hues.yellow.bright : card,
+        },
+      ]}>
       <Icon name="search" color={muted} size={18} />
       <Input
         aria-label="Search activities"
@@ -22,7 +32,8 @@ export function SearchField({query, onChange, onFocus}: Props) {
         maxFontSizeMultiplier={PINNED_TEXT_SCALE}
         value={query}
         onChangeText={onChange}
-        onFocus={onFocus}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         style={styles.input}
       />
       {query !== '' && (
@@ -38,6 +49,13 @@ export function SearchField({query, onChange, onFocus}: Props) {
 }
 
 const styles = StyleSheet.create({
-  field: {paddingLeft: SPACE.md, borderRadius: RADIUS.card},
-  input: {flex: 1, minWidth: 0, padding: 0},
+  field: {paddingLeft: SPACE.md, borderWidth: 2, borderRadius: RADIUS.card},
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: 46,
+    padding: 0,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
 });

@@ -5,11 +5,15 @@ import ActionSheet, {
   type ActionSheetRef,
 } from 'react-native-actions-sheet';
 import {useReducedMotion} from 'react-native-reanimated';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {COLUMN_WIDTH, PINNED_TEXT_SCALE, RADIUS, SPACE} from '../config/scales';
 import {RoundButton} from './Button';
 import {Row, Stack} from './Layout';
 import {Text} from './Text';
 import {useTheme} from './useTheme';
+
+/** The share of the screen that the scrolling part may take, so the page still shows above. */
+const TALLEST = 0.72;
 
 /** Its owner closes a sheet with `sheet.current.hide()`. */
 export const useSheet = () => useRef<ActionSheetRef>(null);
@@ -37,6 +41,7 @@ export function Sheet({
   children,
 }: Props) {
   const {card, line, track, text} = useTheme();
+  const {height} = useSafeAreaFrame();
   const still = useReducedMotion();
   // The library keeps the first handlers it is given.
   const latest = useRef({mayClose, onClosed});
@@ -84,7 +89,7 @@ export function Sheet({
       </Row>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        style={styles.scroller}
+        style={[styles.scroller, {maxHeight: height * TALLEST}]}
         contentContainerStyle={styles.content}>
         {children}
       </ScrollView>

@@ -1,19 +1,23 @@
 import {DIFFICULTY_LABELS, MESS_LABELS, SETTING_LABELS} from '../config/labels';
 import type {Activity} from '../rules/activity';
-import {span} from '../utils/phrases';
+import {counted, span} from '../utils/phrases';
 
 /** Cards mention setup only when it takes longer than this many minutes. */
 const SLIGHT_SETUP = 2;
+
+function setupLabel(minutes: number) {
+  if (minutes >= 60) {
+    return `Start ${counted(Math.ceil(minutes / 60), 'hour')} ahead`;
+  }
+  return minutes > 0 ? `${minutes} min setup` : 'No setup';
+}
 
 /** An activity's particulars, as parents read them. */
 export function factsOf(activity: Activity) {
   const {setting, mess, playersMin, playersMax} = activity;
   return {
     duration: {label: `${activity.durationMin} min`},
-    setup: {
-      label:
-        activity.setupMin > 0 ? `${activity.setupMin} min setup` : 'No setup',
-    },
+    setup: {label: setupLabel(activity.setupMin)},
     ages: {label: `Ages ${span(activity.ageMin, activity.ageMax)}`},
     difficulty: DIFFICULTY_LABELS[activity.difficulty],
     players: {

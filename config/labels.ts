@@ -19,10 +19,10 @@ export const DIFFICULTY_LABELS = {
 };
 
 export const DURATION_LABELS = {
-  '0-10': {label: '≤10 min'},
-  '10-30': {label: '10–30 min'},
-  '30-60': {label: '30–60 min'},
-  '60+': {label: '60+ min'},
+  '0-10': {label: '≤10', spoken: '≤10 minutes'},
+  '10-30': {label: '10–30', spoken: '10–30 minutes'},
+  '30-60': {label: '30–60', spoken: '30–60 minutes'},
+  '60+': {label: '60+', spoken: '60+ minutes'},
 };
 
 export const PLAYER_LABELS = {

@@ -50,6 +50,12 @@ export default defineConfig(({mode}) => ({
     rolldownOptions: {resolve: {extensions}, moduleTypes, plugins: [worklets]},
   },
   // Like a phone bundle, the build is one file with the catalogue inside.
-  build: {chunkSizeWarningLimit: Infinity, rolldownOptions: {moduleTypes}},
+  build: {
+    chunkSizeWarningLimit: Infinity,
+    rolldownOptions: {
+      moduleTypes,
+      checks: {moduleLevelDirective: false, bundlerTimings: false},
+    },
+  },
   server: {host: '127.0.0.1'},
 }));

@@ -9,7 +9,7 @@ import {EmptyState} from '../components/EmptyState';
 import {Header} from '../components/Header';
 import {Stack} from '../components/Layout';
 import {Page, PageBody, PageFooter} from '../components/Page';
-import {Text} from '../components/Text';
+import {Point} from '../components/Point';
 import {SPACE} from '../config/scales';
 import type {Activity} from '../rules/activity';
 import {roll} from '../rules/random';
@@ -43,6 +43,12 @@ function useDice(eligible: Activity[]) {
   return {pick, rolls, landed, rollAgain: () => landed && rollAgain()};
 }
 
+const needsOf = ({supplies}: Activity) =>
+  supplies
+    .filter(({optional}) => !optional)
+    .map(({label}) => label)
+    .join('\n') || 'Nothing at all';
+
 export function RandomScreen({navigation}: ScreenProps<'Random'>) {
   const open = useOpenActivity();
   const resetFilters = useResetFilters();
@@ -63,7 +69,12 @@ export function RandomScreen({navigation}: ScreenProps<'Random'>) {
             {landed && (
               <Stack gap="lg">
                 <ActivityCard activity={pick} onOpen={open} />
-                <Text centered>{pick.summary}</Text>
+                <Point picture="💡" label="The idea" detail={pick.summary} />
+                <Point
+                  picture="🧺"
+                  label="You'll need"
+                  detail={needsOf(pick)}
+                />
                 <Stack centered>
                   <FilterStatus />
                 </Stack>
@@ -102,5 +113,5 @@ export function RandomScreen({navigation}: ScreenProps<'Random'>) {
 }
 
 const styles = StyleSheet.create({
-  stage: {paddingTop: SPACE.xl},
+  stage: {paddingTop: SPACE.sm},
 });

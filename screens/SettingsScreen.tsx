@@ -81,7 +81,7 @@ export function SettingsScreen() {
                 hue="green"
                 emoji="🌱"
                 title="About"
-                detail="How the activities were made, and licenses"
+                detail="How the activities were made"
                 onPress={() => stack.navigate('About')}
               />
             </>

@@ -60,7 +60,7 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
       <PageBody narrow hero={greeting}>
         <ChildFields form={form} />
         <Text kind="detail" muted centered>
-          No account and no ads. What you enter stays on this phone.
+          No account, no ads. It all stays on this phone.
         </Text>
       </PageBody>
       <PageFooter problem={form.failure}>

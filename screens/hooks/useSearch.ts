@@ -1,10 +1,13 @@
-import {useDeferredValue, useMemo, useState} from 'react';
+import {useDeferredValue, useEffect, useMemo, useState} from 'react';
 import {MAX_SEARCH_LENGTH} from '../../config/limits';
 import {matcherFor, type FilterState} from '../../rules/filters';
 import type {SearchResult} from '../../rules/search/search';
 import {fitsAges} from '../../rules/together';
 import {useServices} from '../Contexts/ServicesContext';
 import {useAges} from '../Contexts/SuggestionsContext';
+
+/** The index is built once the screen is up and before a thumb has reached the field. */
+const INDEX_DELAY_MS = 600;
 
 export type SearchOutcome = SearchResult | 'too-long';
 
@@ -26,12 +29,14 @@ export function useSearch(filters: FilterState) {
     [search, settled, filters, ages],
   );
 
-  // The index is built while the keyboard slides up, and never at launch.
-  const onFocus = () => setTimeout(search.prepare, 0);
+  useEffect(() => {
+    const timer = setTimeout(search.prepare, INDEX_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [search]);
 
   return {
     outcome,
-    field: {query, onChange: setQuery, onFocus},
+    field: {query, onChange: setQuery},
     clear: () => setQuery(''),
   };
 }

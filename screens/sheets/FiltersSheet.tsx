@@ -28,7 +28,7 @@ import {toggled} from '../../utils/lists';
 import {activityCount, span} from '../../utils/phrases';
 import {useFilters, useSetFilters} from '../Contexts/FiltersContext';
 import {useCatalogue} from '../Contexts/ServicesContext';
-import {MaterialsFilter} from './MaterialsFilter';
+import {CupboardChips, MaterialsFilter} from './MaterialsFilter';
 
 /** For a choice of one: picking what is already picked clears it. */
 const orNone = <T,>(current: T | null, picked: T) =>
@@ -74,6 +74,7 @@ export function FiltersSheet({onClosed}: {onClosed(): void}) {
 
   return (
     <Sheet sheet={sheet} title="Filters" footer={footer} onClosed={onClosed}>
+      <CupboardChips draft={draft} setDraft={setDraft} />
       {filters.moment && (
         <Choices
           label="Moment"
@@ -94,6 +95,7 @@ export function FiltersSheet({onClosed}: {onClosed(): void}) {
       </Field>
       <Choices
         label="Duration"
+        aside="Minutes"
         options={DURATIONS}
         labels={DURATION_LABELS}
         chosen={draft.durations}

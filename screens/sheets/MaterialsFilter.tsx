@@ -17,11 +17,40 @@ type Props = {
   setDraft: Dispatch<SetStateAction<FilterState>>;
 };
 
-export function MaterialsFilter({draft, setDraft}: Props) {
+/** Fills the materials filter from the cupboard in one tap. */
+export function CupboardChips({draft, setDraft}: Props) {
   const stack = useStack();
-  const {materials} = useCatalogue();
   const cupboard = useStored('cupboard');
   const stocked = cupboard.length > 0;
+  const inUse = draft.onlyWithMaterials && draft.materialIds === cupboard;
+  return (
+    <Row wrap>
+      {stocked && (
+        <Chip
+          role="checkbox"
+          emoji="🧺"
+          label="Use my cupboard"
+          on={inUse}
+          onPress={() =>
+            setDraft({
+              ...draft,
+              materialIds: cupboard,
+              onlyWithMaterials: !inUse,
+            })
+          }
+        />
+      )}
+      <Chip
+        emoji={stocked ? '✏️' : '🧺'}
+        label={stocked ? 'Edit cupboard' : 'Set up my cupboard'}
+        onPress={() => stack.navigate('Cupboard')}
+      />
+    </Row>
+  );
+}
+
+export function MaterialsFilter({draft, setDraft}: Props) {
+  const {materials} = useCatalogue();
 
   const toggle = useCallback(
     (id: string) =>
@@ -42,26 +71,6 @@ export function MaterialsFilter({draft, setDraft}: Props) {
             setDraft({...draft, onlyWithMaterials: !draft.onlyWithMaterials})
           }
         />
-        <Row wrap>
-          {stocked && (
-            <Chip
-              emoji="🧺"
-              label="Use my cupboard"
-              onPress={() =>
-                setDraft({
-                  ...draft,
-                  materialIds: cupboard,
-                  onlyWithMaterials: true,
-                })
-              }
-            />
-          )}
-          <Chip
-            emoji="✏️"
-            label={stocked ? 'Edit cupboard' : 'Set up my cupboard'}
-            onPress={() => stack.navigate('Cupboard')}
-          />
-        </Row>
       </Field>
       {draft.onlyWithMaterials &&
         MATERIAL_GROUPS.map(group => (

@@ -42,7 +42,7 @@ export const ForYou = memo(() => {
           hue="blue"
           emoji="🧒"
           title="Add a child"
-          detail="Get picks for their age and what they love"
+          detail="Get picks that fit their age"
           onPress={() => stack.navigate('ChildForm')}
         />
       )}

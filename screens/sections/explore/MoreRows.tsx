@@ -118,7 +118,7 @@ export const MoreRows = memo(({rows}: Props) => {
           hue="teal"
           emoji="⏰"
           title="Fill the time"
-          detail="Say how long you have, and get a plan"
+          detail="A plan for 20 to 90 minutes"
           onPress={() => stack.navigate('Plan')}
         />
       )}
