@@ -1,8 +1,8 @@
 id: blanket-fort
 title: Blanket Fort
 emoji: ⛺
-summary: Turn four chairs and a sheet into a den to crawl inside.
-description: Make a den and the same old room becomes a secret hideout. Your child helps raise the roof, furnishes the inside and decides who may visit.
+summary: Turn four chairs and a sheet into a hideout to crawl inside.
+description: One sheet turns the same old room into a secret den. Your child helps raise the roof, furnishes the inside and decides who may visit.
 ageMin: 2
 ageMax: 7
 durationMin: 20
@@ -26,18 +26,18 @@ supplies:
     label: A large, light sheet or thin blanket
     alternatives: [blanket]
   - materialId: cushions
-    label: 2 or 3 cushions
+    label: 4 or 5 cushions
   - materialId: flashlight
     label: A flashlight
     optional: true
 hazards: [W-space]
-safetyNote: Put nothing heavy on the roof. Keep one side open, and build away from lamps and heaters.
+safetyNote: Keep feet off the chairs and put nothing on the roof. Leave one end open, and build away from lamps and heaters.
 steps:
   - Set the chairs in two rows, one big step apart, with their backs facing the gap.
   - Give your child one corner of the sheet and float it over the top together.
-  - Tuck the edges around the seats. If the roof droops, pull it tighter or move the rows closer.
-  - Have your child drag in the cushions and arrange the room. Knock, and ask if you may come in.
-  - Lie inside for a whispered chat, then pull the roof off together on a count of three.
+  - Spread its edges over the seats, with a cushion on each side to hold them. If the roof droops, move the rows closer.
+  - Have your child drag in the other cushions and arrange the room. Knock, and ask if you may come in for a chat.
+  - Crawl out when you are done. Once everyone is clear, lift the roof straight up and off.
 say:
   - Knock, knock. Is anybody home?
   - You made it so cozy in here.

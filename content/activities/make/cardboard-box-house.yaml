@@ -36,16 +36,16 @@ supplies:
 hazards: []
 safetyNote: Remove any staples, and cut only while your child is outside the box and well back.
 steps:
-  - Stand the box open end up on a floor you can wipe. Have your child mark a door and two peepholes with tape.
+  - Stand the box open end up on a floor you can wipe. Have your child mark a door and fist-sized peepholes with tape.
   - Cut out the peepholes and three sides of the door yourself. Bend the door so it swings freely.
-  - Lean the two long flaps toward each other as a roof. Let your child bridge them with long strips of tape.
+  - Fold the short flaps inside. Tilt the long ones into a roof with a skylight gap, and let your child tape across it.
   - Paint the outside with hands or brushes. Wash up and take a break for about 40 minutes while it dries.
-  - Hold a grand opening. Your child moves in, and you call by with the first pretend package.
+  - Hold a grand opening. Your child moves in, and you stop by with the first pretend package.
 say:
   - You're the builder. Where does the door go?
   - Ding dong! Delivery for the new house.
 easier: Lay the box on its side and go straight to painting.
-harder: Have your child design a mail slot, shutters and a chimney from the spare flaps.
+harder: Have your child design a mail slot, shutters and a chimney from spare cardboard.
 olderChild: null
 keywords:
   [cardboard boxes, playhouse, wendy house, box craft, rainy day, recycling]

@@ -2,7 +2,7 @@ id: clothespin-creatures
 title: Clothespin Creatures
 emoji: 🦔
 summary: Clip on legs, spikes and ears to finish some funny animals.
-description: These animals are missing some important parts. A few clothes pegs give a hedgehog its prickles, then come off to become a spider's legs.
+description: These animals are missing some important parts. A few clothespins give a hedgehog its prickles, then come off to become a spider's legs.
 ageMin: 3
 ageMax: 5
 durationMin: 10
@@ -30,11 +30,11 @@ supplies:
 hazards: []
 safetyNote: Clothespins pinch, so keep them off skin.
 steps:
-  - Draw a face on each plate. Fold one in half, face out, to be a hedgehog with no prickles.
+  - Fold one plate in half and draw a face at one corner, for a hedgehog with no prickles. Draw faces on the other two.
   - Show your child how squeezing a clothespin's tail opens its mouth. Let them clip prickles along the curved back.
   - Offer the next face as a spider that needs legs, and the last as a rabbit without ears.
   - Let your child invent a new beast, clipping clothespins onto each other for horns or a tail.
-  - Give every creature a haircut by unclipping the lot.
+  - Give every creature a haircut by unclipping everything.
 say:
   - Squeeze, slide it on, let go.
   - Ooh, that hedgehog is getting prickly!

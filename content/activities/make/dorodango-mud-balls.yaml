@@ -31,11 +31,11 @@ hazards: [W-sun]
 safetyNote: Use plain ground soil, not potting mix. Sprinkle it low down, away from faces.
 steps:
   - Pick the lumps out of the soil and set half aside. Wet the rest a little at a time until it clumps.
-  - Each squeeze two plum-sized balls, so there is a spare. Pass them from palm to palm until firm and round.
+  - Help your child squeeze two plum-sized balls, so one is a spare. Pass them from palm to palm until firm and round.
   - Sprinkle dry soil over each ball and stroke it off with a thumb. Repeat until the outside stops feeling sticky.
   - Rest the balls on the sock in the shade for 40 minutes while you play nearby.
   - Pat a palm on the dry soil and rub that fine coating all over. Smooth any crack with a damp fingertip.
-  - Buff very lightly with the sock. Some soils begin to shine, and others turn velvety.
+  - Buff very lightly with the clean side of the sock. Some soils begin to shine, and others turn velvety.
   - Find your treasures a safe place to dry overnight.
 say:
   - Hold it like a baby bird.

@@ -2,7 +2,7 @@ id: finger-knitting
 title: Finger Knitting
 emoji: 🧵
 summary: Pull loop through loop to grow a chunky friendship bracelet.
-description: One small move, done over and over, turns thin yarn into a thick chain. It takes a few tries to catch on, and then it is hard to put down.
+description: One small move, done over and over, turns thin yarn into a thick chain. Also called finger crochet, it takes a few tries to learn and is then hard to put down.
 ageMin: 6
 ageMax: 7
 durationMin: 20
@@ -24,11 +24,12 @@ supplies:
 hazards: []
 safetyNote: Keep loops loose on fingers, and make the bracelet roomy enough to slide off.
 steps:
-  - Cross the yarn into a ring a hand's length from one end. Pull a loop of the long part through and tighten the knot.
-  - Have your child hold the knot, and put their other thumb and finger through the loop like a beak.
-  - Tell the beak to nip the long yarn and draw it back through. Stop when it makes a new loop.
-  - Tug gently until the old loop closes up. Send the beak through the new one, and repeat.
-  - Stop when the chain fits loosely around a wrist. Pull the whole tail through the last loop to lock it.
+  - Curl the yarn into a ring a hand's length from one end, with the long part crossing on top.
+  - Push a fold of the long part up through the ring from underneath. Hold that loop and pull the short end to tighten the knot.
+  - Have your child pinch the knot. Their other thumb and finger poke through the loop like a beak.
+  - Tell the beak to nip the long yarn and pull a new loop back through. The far end stays behind.
+  - Hold the long yarn still while they pull, until the old loop closes. If the new loop is huge, tug the long yarn.
+  - Repeat through each new loop until the chain fits loosely around a wrist. Then pull the far end all the way through to lock it.
   - Knot the ends together, and let your child decide who gets to wear it.
 say:
   - The bird peeks out and grabs the worm.

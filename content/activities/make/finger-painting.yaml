@@ -1,8 +1,8 @@
 id: finger-painting
 title: Finger Painting
 emoji: 🎨
-summary: Poke, pat and smear two blobs of paint until they meet.
-description: Cold, slippery paint is a thrill, and every move leaves a bright mark. Two colors are plenty, because they swirl into a third.
+summary: Dot on blue and yellow, swirl them into green, and keep the picture.
+description: Fingers are the easiest brushes there are. You start with one color and your child with another, and a third appears where you meet.
 ageMin: 1
 ageMax: 4
 durationMin: 15
@@ -17,7 +17,7 @@ moments: []
 skills: [Drawing and creating, Using the senses]
 benefits:
   - Seeing a trail follow a finger is where drawing begins.
-  - Smearing lets your child meet a new texture at their own pace.
+  - Your child watches a new color appear under their own hands.
 supplies:
   - materialId: paint
     label: A teaspoon each of blue and yellow non-toxic washable paint
@@ -29,14 +29,15 @@ supplies:
   - materialId: washcloth
     label: A damp washcloth
 hazards: []
+safetyNote: Sit within reach, washcloth in hand, and wipe any finger that heads for a mouth or an eye.
 steps:
-  - Push up sleeves and sit on a floor you can wipe. Lay paper in the tray and add two blobs of paint.
-  - Poke one blob and drag your finger across the page. Slide the tray to your child and wait.
-  - Copy their pats and smears, then add dots or a swirl. Swap in a fresh page before the first gets soggy.
-  - Wipe each finger with the washcloth, then hold up the painting to admire.
+  - Sit on a floor you can wipe, with a sheet of paper in the tray. Put yellow at your child's end and blue at yours.
+  - Walk a blue fingertip toward them in a trail of dots. Let them come to meet you with yellow pats and streaks.
+  - Swirl your fingers together in the middle until green appears. Lay a clean sheet on top for them to pat, then peel off the print.
+  - Use up the paint on their fingers on the last sheet. Wipe each hand, and choose a picture for the fridge.
 say:
   - Dot, dot, dot.
-  - Ooh, slippery!
+  - You made green!
 easier: Paint a few slow dots yourself, and let your child just watch until they reach in.
 harder: Cover the whole page, then scratch a face into the wet paint with a fingernail.
 olderChild: Print a row of fingertip dots on your own page, and give them legs to make a caterpillar.

@@ -1,8 +1,8 @@
 id: floating-bath-castle
 title: Floating Bath Castle
 emoji: 🛁
-summary: Build a castle on a floating tub, then see if it survives a storm.
-description: Building is a different game when the ground bobs about. Every cup tilts the whole island, and a collapse ends in a splash.
+summary: Build a castle on a floating lunch box, then see if it survives a storm.
+description: Building is a different game when the ground bobs up and down. Every cup tilts the whole island, and a collapse ends in a splash.
 ageMin: 4
 ageMax: 7
 durationMin: 10
@@ -22,13 +22,13 @@ supplies:
   - materialId: bath
     label: A shallow, warm bath
   - materialId: food-containers
-    label: A wide, shallow plastic tub and its lid
+    label: A wide, shallow plastic food container and its lid
   - materialId: plastic-cups
     label: 5 light plastic cups
 hazards: []
 safetyNote: Your child stays seated, even in the storm.
 steps:
-  - Float the open tub in front of your seated child. This is the island.
+  - Float the open container in front of your seated child. This is the island.
   - Hand over three cups to stand upside down inside it. Let your child shift them until it floats level.
   - Have them lay the lid across the cups as an upper floor, then add turrets.
   - Announce the weather. Ripple with one finger for a breeze, then paddle a whole hand for a gale.

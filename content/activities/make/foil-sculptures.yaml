@@ -24,7 +24,8 @@ supplies:
 hazards: []
 safetyNote: Tear the sheets off yourself, because the edge on the box is sharp. Keep foil away from outlets.
 steps:
-  - Make two evenly spaced tears down from the top of a sheet, and one up from the bottom. Each goes a third of the way.
+  - Tear two slits about 10 cm (4 inches) down from the top edge of a sheet, making three flaps.
+  - Tear one just as long up from the middle of the bottom edge, making two flaps.
   - Have your child gently scrunch the middle into a waist.
   - Tell them to squeeze the two bottom flaps into legs. The top three become an arm, a head and an arm.
   - Let them bend big, flat feet and try poses. Kneeling and sitting are the steadiest.

@@ -29,9 +29,10 @@ supplies:
   - materialId: washcloth
     label: A damp washcloth, close by
 hazards: []
+safetyNote: Wipe the painted hand before you let go of it, and keep the paint out of reach.
 steps:
   - Sit your child on your lap, with paper on the table. Tickle the light paint over one palm and its fingers.
-  - Press the hand down gently for a count of three, then lift it. Make a few more prints.
+  - Press the hand down gently for a count of three. Make a few more prints, keeping it in yours the whole time.
   - Wipe the hand clean and turn the page sideways. Dab a dark eye and a smile on each palm print.
   - Add your own handprint as the big fish. Wiggle the page so the whole family swims off to dry.
 say:

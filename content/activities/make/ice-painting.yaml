@@ -1,12 +1,12 @@
 id: ice-painting
 title: Ice Painting
 emoji: ❄️
-summary: Paint a block of ice and watch the colors slide and swirl.
-description: A brush skates over ice, and the paint keeps moving after it stops. Press paper on top to keep the swirls. You will need ice frozen the night before.
+summary: Freeze a block of ice ahead, then paint it and watch the colors slide.
+description: A brush skates over ice, and the paint keeps moving after it stops. Press paper on top to keep the swirls. The ice needs about six hours, so start the night before.
 ageMin: 2
 ageMax: 5
 durationMin: 20
-setupMin: 5
+setupMin: 360
 difficulty: easy
 setting: either
 playersMin: 2
@@ -20,7 +20,7 @@ benefits:
   - Cold, smooth and slippery are all there to be felt.
 supplies:
   - materialId: ice-block
-    label: A block of ice, frozen in a lunch box
+    label: A block of ice, frozen ahead in a lunch box
   - materialId: tray
     label: A tray with a rim
   - materialId: paint
@@ -33,11 +33,11 @@ supplies:
 hazards: []
 safetyNote: Wait until the ice looks wet before anyone touches it. Remove any chips that break off.
 steps:
-  - Tip the ice onto the tray and let it turn shiny. Put three blobs of paint in a corner.
+  - Fill a plastic lunch box two fingers deep from the tap. Freeze it for six hours or overnight.
+  - Turn it over on the tray and wait until the ice drops out and looks shiny. Put three blobs of paint beside it.
   - Let your child brush color all over the top and watch it creep down the sides.
-  - Pat a sheet of paper onto the ice, if you have some. Peel it off to see the swirly print.
-  - Sweep the ice clean with your hand so they can start again.
-  - Paint it one last coat, then carry the tray away and empty it.
+  - Pat on a sheet of paper, if you have one, and peel off a swirly print. Wipe the ice clean to start again.
+  - Give it one last coat, then carry the tray away and empty it.
 say:
   - Your brush is skating!
   - The red is sliding over the edge.

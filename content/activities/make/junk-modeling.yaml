@@ -5,7 +5,7 @@ summary: Tape boxes and tubes into a machine the world has never seen.
 description: The recycling pile is full of robot parts. Your child picks a chore that nobody likes, then invents a contraption to do it.
 ageMin: 4
 ageMax: 7
-durationMin: 40
+durationMin: 30
 setupMin: 5
 difficulty: medium
 setting: indoor
@@ -16,7 +16,7 @@ adult: nearby
 moments: []
 skills: [Building, Imagination, Problem solving]
 benefits:
-  - Fixing round things to flat ones teaches ways of joining.
+  - Attaching round things to flat ones teaches ways of joining.
   - Seeing a nozzle in an old tube stretches the imagination.
   - A part that falls off is a chance to try another fix.
 supplies:

@@ -5,7 +5,7 @@ summary: Make a paper carp, then run to set its tail fluttering.
 description: Carp streamers fly over Japan each May, as a wish that children grow up strong. Yours swims through the air like a little kite, with no wind needed.
 ageMin: 4
 ageMax: 7
-durationMin: 35
+durationMin: 30
 setupMin: 2
 difficulty: medium
 setting: outdoor
@@ -33,7 +33,7 @@ hazards: [W-sun]
 safetyNote: Run on open grass, with the strings held in the hand and never wrapped around it.
 steps:
   - Sit somewhere flat outside. Have your child draw two big eyes near one short edge, then cover the page in U-shaped scales.
-  - Roll it into a long, wide tube with the picture outside, and tape the seam.
+  - Curl the two long edges together, picture outside, and tape them into a tube. The end with the eyes is the mouth.
   - Tear the second sheet into long, thin strips. Let your child tape five inside the tail end.
   - Tape one string firmly to each side of the mouth.
   - Give your child both loose ends to hold out to one side. Off they run, and the fish lifts behind them.

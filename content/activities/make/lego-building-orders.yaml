@@ -16,7 +16,7 @@ adult: nearby
 moments: []
 skills: [Building, Problem solving]
 benefits:
-  - Overlapping bricks to survive a delivery teaches strong joins.
+  - Overlapping the bricks shows what makes a wall strong.
   - Changing a finished model means thinking of a second way.
 supplies:
   - materialId: building-bricks
@@ -27,12 +27,12 @@ supplies:
     optional: true
 hazards: []
 steps:
-  - Tip out the bricks and declare the workshop open.
-  - Ring up on a pretend phone. Say, "This is Giraffe, and I need a very tall house."
+  - Dump out the bricks and declare the workshop open.
+  - Call on a pretend phone. Say, "This is Giraffe, and I need a very tall house."
   - Let your child build it their way, then show you how it works.
   - Call back with a twist, such as "My cousin Mouse is moving in and needs a tiny door."
   - Order two more things. Try a boat for a cat, or a throne for a frog.
-  - Pay with a high five, put the best model on show, and scoop up the spare bricks.
+  - Pay with a high five, put the best model on display, and scoop up the spare bricks.
 say:
   - Ring, ring! I have an urgent order.
   - Tell me what this part does.

@@ -5,7 +5,7 @@ summary: Slap mud on a tree trunk and give it eyes, a nose and wild hair.
 description: Rough bark grips mud surprisingly well. Your child models a face that stays to watch over the place until the next good rain.
 ageMin: 3
 ageMax: 7
-durationMin: 25
+durationMin: 20
 setupMin: 3
 difficulty: medium
 setting: outdoor
@@ -28,10 +28,10 @@ supplies:
     label: Some finger-length twigs
     optional: true
 hazards: [W-sun]
-safetyNote: Dig away from animal mess, cover any cuts, and choose a trunk with no vines on it.
+safetyNote: Dig away from animal droppings, cover any cuts, and choose a trunk with no vines on it.
 steps:
   - Go out after rain and find a tree with rough bark. Have your child squeeze some mud into a ball that holds together.
-  - Tell them to press it onto the trunk at chest height, smearing the edges so it grips.
+  - Tell them to press it onto the trunk at their own chest height, smearing the edges so it grips.
   - Let them poke two eyes, pinch a nose and scrape a mouth.
   - Send them to gather fallen leaves close by, to push in as hair or a beard.
   - Suggest a friend on the next trunk. Come over to be introduced before you head off to wash.

@@ -1,8 +1,8 @@
 id: origami-samurai-helmet
 title: Origami Samurai Helmet
 emoji: 🏯
-summary: Fold a square of newspaper into a horned helmet to wear.
-description: Children in Japan fold this helmet, the kabuto, for Children's Day. A big square fits a child, and a small one fits a fist or a teddy.
+summary: Fold a sheet of newspaper into a horned helmet to wear.
+description: Children in Japan fold this helmet, the kabuto, for Children's Day. A full newspaper spread fits a child, and a smaller page fits a fist or a teddy.
 ageMin: 5
 ageMax: 7
 durationMin: 20
@@ -20,18 +20,18 @@ benefits:
   - Your child sees squares turn into triangles and back again.
 supplies:
   - materialId: newspaper
-    label: A newspaper square each, about 50 cm (20 inches) wide, or smaller plain paper
+    label: A big double page of newspaper each, or plain paper for a mini helmet
     alternatives: [paper]
 hazards: []
 safetyNote: Paper edges can nick fingers, so press creases flat from above.
 steps:
-  - Sit side by side with a square each. Fold it corner to corner, and turn the triangle to point at you.
-  - Bring both top corners down to the bottom point, making a diamond.
-  - Fold those two loose tips straight up to the top point.
-  - Bend each tip outward, so it pokes past the edge like a horn.
-  - Lift one layer of the bottom point and fold it two-thirds of the way up the helmet. Fold its lower edge up as a brim.
-  - Turn the helmet over and fold the last bottom triangle all the way up.
-  - Open the pocket underneath, try it on, and bow to each other.
+  - Fold one corner of each sheet across, so a short edge lies along a long edge. Tear off the leftover strip and keep the triangle.
+  - Sit beside your child, with each triangle's long, folded edge at the top. Fold both top corners down to the bottom point, making a diamond.
+  - Lift the two tips you just brought down, and fold them up to the top point.
+  - Fold those same tips outward on a slant, so each pokes past the edge like a horn.
+  - Fold up only the front layer of the bottom point. Stop with its tip between the horns, a little below the top.
+  - Fold that flap's bottom edge up once more, along the diamond's widest line. This makes the brim.
+  - Fold the last bottom triangle up behind the helmet. Open the pocket underneath, try it on, and bow to each other.
 say:
   - Point meets point, then press it flat.
   - Greetings, brave samurai.

@@ -27,12 +27,12 @@ supplies:
     label: A clean, chunky brush for each painter
     alternatives: [washcloth]
 hazards: [W-sun]
-safetyNote: Choose a spot far from cars, and feel that the ground is cool enough to sit on.
+safetyNote: Choose a spot far from cars, where the ground feels cool. Keep your child seated while they hold the brush.
 steps:
-  - Sit together by a dry wall, fence or patch of paving. Keep the cup of water in your own hand.
+  - Sit together by a dry wall, fence or patch of concrete. Keep the cup of water in your own hand.
   - Dip the brush and paint one fat stripe. Dip it again and pass it to your child.
   - Let them dab and sweep. Wet their palm too, and press it down to leave a print.
-  - Tip out the last drops in one big splat, then look for marks that have already gone.
+  - Pick one brick or board and paint every bit of it together. Admire your work, and empty the cup.
 say:
   - Dip, dip, swish!
   - All gone!

@@ -25,13 +25,13 @@ supplies:
   - materialId: scissors
     label: Blunt children's scissors
   - materialId: string
-    label: 1.5 m (5 feet) of string
+    label: 2 m (6 feet) of string
   - materialId: tape
     label: Masking tape
 hazards: []
 steps:
-  - Fold a half sheet in two, then in two again the same way, making a narrow strip.
-  - Have your child snip small triangles out of both long sides. Keep gaps between them, and keep the top end whole.
+  - Fold a half sheet so its short edges meet. Fold it again the same way, making a narrow strip.
+  - Have your child snip small triangles out of both long sides. Leave gaps between them, and a thumb's length uncut at the top.
   - Trim the bottom into a point or a curve.
   - Guess what it will look like, then let them open it slowly.
   - Make five more flags, trying half circles and thin slits.

@@ -6,7 +6,7 @@ description: Once the second loop goes through the first, it is hard to stop. Th
 ageMin: 4
 ageMax: 7
 durationMin: 25
-setupMin: 5
+setupMin: 3
 difficulty: easy
 setting: indoor
 playersMin: 1
@@ -32,10 +32,10 @@ supplies:
 hazards: []
 safetyNote: Hang the chain yourself, flat against a wall and away from lamps. It is not for wearing.
 steps:
-  - Fold each sheet in half three times the same way, then open it. Cut along the creases yourself, and put the scissors away.
-  - Have your child curl one into a ring and fasten the ends. They pinch the join for a slow count of five.
+  - Stack the sheets and cut them across yourself, into strips two fingers wide. Put the scissors away.
+  - Have your child curl one into a ring and fasten the ends. They pinch them together for a slow count of five.
   - Tell them to feed the next strip through that ring before closing it.
-  - Let them carry on, in any colors they like. Several makers can join their chains with one special link.
+  - Let them keep going, in any colors they like. Several makers can join their chains with one special link.
   - Let your child lie beside it to see who is longer. Choose a place to show it off.
 say:
   - Through first, then close it up.
@@ -43,5 +43,4 @@ say:
 easier: Make the strips wider, and close each ring after your child threads it.
 harder: Have your child tear thin strips and get the longest chain they can from one sheet.
 olderChild: null
-keywords:
-  [garland, party decorations, christmas, birthday, scissor skills, paper craft]
+keywords: [garland, party decorations, christmas, birthday, paper craft]

@@ -31,10 +31,10 @@ supplies:
     label: A few crayons
 hazards: []
 steps:
-  - Fold one sheet in half. Draw five lines out from the fold, stopping two finger widths from the open edge.
-  - Have your child cut along the lines and open it flat. This is the loom.
-  - Decorate the other sheet with zigzags, then cut it across into strips two fingers wide.
-  - Weave one strip over, under, over, all the way across. Slide it up to the top.
+  - Fold one sheet so its short edges meet. Draw five evenly spaced lines from the fold toward those edges, stopping two finger widths short.
+  - Have your child cut each line, starting at the fold, then open the sheet flat. This is the loom.
+  - Decorate the other sheet with zigzags, then cut it the short way into strips two fingers wide.
+  - Weave one strip across the slits, going over, under, over. Slide it to one end of the loom.
   - Start the next strip the opposite way, going under first. Keep swapping until no more fit.
   - Fasten down the loose ends, and lay the mat at your child's place.
 say:

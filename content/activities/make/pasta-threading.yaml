@@ -5,8 +5,8 @@ summary: Thread pasta tubes onto string to make a rattly pet snake.
 description: Every piece that slides down makes the snake longer. When it is done, it slithers and clicks across the table behind your child's hand.
 ageMin: 3
 ageMax: 5
-durationMin: 15
-setupMin: 3
+durationMin: 10
+setupMin: 2
 difficulty: medium
 setting: indoor
 playersMin: 2
@@ -20,19 +20,19 @@ benefits:
   - Watching the snake grow rewards keeping at it.
 supplies:
   - materialId: dry-pasta
-    label: 12 dry pasta tubes each, such as rigatoni, or short pieces of paper straw
+    label: 14 dry pasta tubes each, such as rigatoni, or short pieces of paper straw
     alternatives: [paper-straws]
   - materialId: string
-    label: 60 cm (2 feet) of string each
+    label: 2 pieces of string each, 60 cm (2 feet) long
   - materialId: tape
     label: A little masking tape
 hazards: []
 steps:
-  - Tie one tube to the end of the string as a tail. Wrap the other end in tape to make a stiff, finger-long tip.
+  - Tie one tube to the end of a string as a tail. Wrap the other end in tape to make a stiff, finger-long tip.
   - Sit down together and show your child how to poke the tip through a tube, catch it, and pull.
-  - Let them keep threading. Hiss happily each time a piece slides down to the tail.
+  - Let them thread five more. Hiss happily each time a piece slides down to the tail.
   - Tie off the last tube as the head, with the taped tip poking out for a tongue.
-  - Take the snake for a slither around the table, then coil it up out of reach.
+  - Make it a friend with the second string. Slither both around the table, then put them to bed out of reach.
 say:
   - In it goes, and out it peeks.
   - What is your snake called?

@@ -1,8 +1,8 @@
 id: pull-pull-pop
 title: Pull, Pull, Pop
-emoji: 🧻
-summary: Tug washcloths out of cardboard tubes, then poke them back in.
-description: This is all the joy of emptying a tissue box, and you can reload it. A corner peeks out, your child pulls, and the cloth just keeps coming.
+emoji: 🧦
+summary: Tug a dozen socks out of a tissue box, then stuff them back in.
+description: This is all the joy of emptying a tissue box, with nothing wasted. A toe peeks out, your child pulls, and there is always another one underneath.
 ageMin: 1
 ageMax: 2
 durationMin: 5
@@ -17,25 +17,25 @@ moments: [cooking]
 skills: [Hand control, Problem solving]
 benefits:
   - Holding with one hand and tugging with the other gives each a job.
-  - Getting a cloth back inside takes some figuring out.
+  - Getting a floppy sock back through the hole takes some figuring out.
 supplies:
-  - materialId: cardboard-tubes
-    label: 4 clean cardboard tubes
-  - materialId: washcloth
-    label: 4 thin, dry washcloths
-    alternatives: [socks]
+  - materialId: small-boxes
+    label: An empty tissue box, or any small box with a fist-sized hole
+  - materialId: socks
+    label: A dozen short, clean socks or dry washcloths
+    alternatives: [washcloth]
 hazards: [W-kitchen]
-safetyNote: Take a tube away if your child starts chewing it.
+safetyNote: Take the box away if your child starts chewing it.
 steps:
-  - Stuff a cloth loosely into each tube, with a good handful poking out.
-  - Sit your child on the floor in clear view. Draw one cloth out slowly and say "Pop!" as it comes free.
-  - Hand over the rest, and call out a pop for each one they manage.
-  - Reload when your hands are free, letting your child help poke. End by tucking every cloth inside for a nap.
+  - Peel any clear lining out of the opening and throw it away. Stuff the socks in loosely, with the last one poking out.
+  - Sit your child where you can see them, well clear of your feet. Draw one sock out slowly and say "Pop!"
+  - Hand over the box, and call out a pop from where you are for each one they find.
+  - Call "In they go!" once the box is empty. Any sock they stuff back can be pulled out again.
 say:
   - Pull, pull, pop!
   - Another one!
-easier: Let half of each cloth hang out, so a shake is enough.
-harder: Push the cloth right inside, so your child has to poke it through first.
-olderChild: Run the reloading station, and stuff each tube again as fast as the little one empties it.
+easier: Leave three or four socks hanging halfway out, ready to grab.
+harder: Ask your child to push every sock so far in that none shows.
+olderChild: Run the reloading station, and sneak socks back in as fast as the little one pulls them out.
 keywords:
-  [tissue box pull, fine motor, toilet rolls, busy toddler, independent play]
+  [tissue box pull, fine motor, in and out, busy toddler, independent play]

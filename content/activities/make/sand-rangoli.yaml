@@ -3,9 +3,9 @@ title: Sand Rangoli
 emoji: 🌼
 summary: Trickle sand from your fist to outline a bright welcome design.
 description: In India, families make rangoli on the ground to welcome guests, especially at Diwali. This one is colored with chalk and edged with thin streams of sand.
-ageMin: 4
+ageMin: 5
 ageMax: 7
-durationMin: 35
+durationMin: 30
 setupMin: 2
 difficulty: medium
 setting: outdoor

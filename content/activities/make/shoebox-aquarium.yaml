@@ -3,7 +3,7 @@ title: Shoebox Aquarium
 emoji: 🐙
 summary: Build an undersea scene with fish that bob on paper springs.
 description: A box on its side becomes a little world to peer into. Zigzag folds hold the sea creatures out from the back, so they quiver at a tap.
-ageMin: 5
+ageMin: 6
 ageMax: 7
 durationMin: 45
 setupMin: 3
@@ -34,7 +34,7 @@ steps:
   - Stand the open box on a long side. Have your child color the inside like deep sea.
   - Let them draw five sea creatures, each smaller than their palm, and tear carefully around them.
   - Show how to fold a finger-long strip of doubled paper back and forth into a spring.
-  - Have them fix one end to a creature and the other to the back wall. Short springs sag less.
+  - Have them attach one end to a creature and the other to the back wall. Short springs sag less.
   - Tear tall strips of seaweed. Fold a foot on each and fasten it near the front.
   - Crumple the scraps into boulders, with a cave for someone shy.
   - Visit the aquarium once it has set. Your child taps the roof to wake the fish and tells you about each.

@@ -22,9 +22,9 @@ supplies:
   - materialId: chalk
     label: 3 or 4 pieces of chunky chalk
 hazards: [W-sun]
-safetyNote: Draw on a patio or playground, well away from cars and cyclists. Feel that the ground is cool first.
+safetyNote: Draw on a patio or playground, well away from cars and cyclists. Check with your hand that the ground is cool.
 steps:
-  - Find a smooth, clean patch of paving. Have your child lie on it like a starfish, in the shade.
+  - Find a smooth, clean patch of concrete. Have your child lie on it like a starfish, in the shade.
   - Draw quickly all the way around them. Help them up to meet their twin.
   - Add two eyes, then hand over the chalk for hair, a smile and a colorful outfit.
   - Draw something amazing to finish the look, such as wings or a dinosaur tail.

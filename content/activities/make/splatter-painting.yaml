@@ -33,7 +33,7 @@ safetyNote: Keep all painters on the same side, flicking downward.
 steps:
   - Dress for a mess. Lay the cardboard on grass, five big steps from anything you want to stay clean.
   - Have your child arrange the leaves on it and pat them flat.
-  - Show one sharp downward shake of a loaded brush, then stand back.
+  - Hold a loaded brush down by your knees and give it one short shake. Keeping it low keeps the spots off faces.
   - Let them flick, drip and dribble until there are spots all around every leaf.
   - Have them lift each leaf by its stem to uncover the shape. Let the picture dry where it lies.
 say:

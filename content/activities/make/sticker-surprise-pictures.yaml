@@ -1,7 +1,7 @@
 id: sticker-surprise-pictures
 title: Sticker Surprise Pictures
 emoji: ⭐
-summary: Scatter stickers on a page, join them up, and see what appears.
+summary: Scatter stickers on a page, connect them, and see what appears.
 description: Your child makes their own dot-to-dot without knowing what it will be. Add an eye and some legs, and the odd shape comes alive.
 ageMin: 3
 ageMax: 6
@@ -35,8 +35,8 @@ steps:
   - Make two more surprises, then pick the funniest to show off.
 say:
   - Your line found every single sticker.
-  - That pointy bit could be a nose.
+  - That pointy part could be a nose.
 easier: Bend the backing so that each sticker's edge pops up.
-harder: Plan a secret shape in stickers for someone else to join up.
+harder: Plan a secret shape in stickers for someone else to connect.
 olderChild: Lay out stickers as the corners of a house, and see if the little one's lines reveal it.
 keywords: [sticker play, dot stickers, dot to dot, connect the dots, quiet time]

@@ -1,8 +1,8 @@
 id: toilet-roll-binoculars
-title: Toilet Roll Binoculars
+title: Toilet Paper Roll Binoculars
 emoji: 🔭
 summary: Decorate two tubes, tape them together, and go spotting.
-description: This toilet roll craft is ready to play with in minutes. Seen through two small circles, even your own hallway looks worth exploring.
+description: This craft is ready to play with in minutes. Seen through two small circles, even your own hallway looks worth exploring.
 ageMin: 3
 ageMax: 5
 durationMin: 15
@@ -11,7 +11,7 @@ difficulty: easy
 setting: either
 playersMin: 2
 playersMax: 4
-mess: medium
+mess: low
 adult: joins
 moments: []
 skills: [Building, Hand control, Imagination]
@@ -34,7 +34,7 @@ steps:
   - Hold the tubes side by side while they wind tape around each end.
   - Draw a dial on top for focusing. Stand across the room and wave until they find you.
   - Call out things to spot, such as something red or something up high.
-  - Swap over and let your child choose one last rare thing for you to find.
+  - Trade jobs and let your child choose one last rare thing for you to find.
 say:
   - Around goes the tape. Press it flat.
   - Explorer, what can you see from there?

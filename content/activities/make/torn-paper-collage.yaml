@@ -32,7 +32,7 @@ steps:
   - Draw a big oval with four legs, a long neck and a tail. This dinosaur has lost its scales!
   - Start small rips along the edge of a magazine page. Let your child pull off the strips and tear them shorter.
   - Spread glue over the dinosaur's body, so there is no need to glue each scrap.
-  - Have your child pat pieces on until it looks warm enough.
+  - Have your child pat pieces on until its whole body is covered.
   - Hold the picture up, shake off any loose scales, and let it roar a thank-you.
 say:
   - Rrrip! That was a long one.

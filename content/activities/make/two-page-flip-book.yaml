@@ -3,7 +3,7 @@ title: Two-Page Flip Book
 emoji: 🎞️
 summary: Draw two nearly matching pictures and flap them into a cartoon.
 description: It takes just two drawings to make a bird fly or a face poke out its tongue. Once it moves, your child will want to animate everything.
-ageMin: 5
+ageMin: 6
 ageMax: 7
 durationMin: 10
 setupMin: 1
@@ -13,7 +13,7 @@ playersMin: 1
 playersMax: 4
 mess: low
 adult: nearby
-moments: [waiting, cooking]
+moments: [waiting]
 skills: [Drawing and creating, Hand control]
 benefits:
   - Your child works out what must change for a drawing to move.
@@ -23,14 +23,15 @@ supplies:
     label: A sheet of thin paper, torn the long way into 3 strips
   - materialId: pencil
     label: A pencil
-hazards: [W-kitchen]
+hazards: []
+safetyNote: Keep the pencil flat on the table as it slides, with the point away from the other hand.
 steps:
-  - Have your child fold a strip in half like a little book, with the fold at the top.
+  - Have your child fold a strip so its ends meet, and lay it down with the fold at the top.
   - Tell them to open it and draw a dark, simple bird low on the bottom page, wings up.
   - Have them close it and trace the body that shows through. This time, the wings point down.
-  - Let them roll the top page tightly around the pencil, all the way up to the fold.
+  - Lay the pencil across the bottom of the top page. Have them roll just that page tightly around it, up to the fold.
   - Have them hold the fold and slide the pencil quickly down and up. The curl unrolls, and the bird flaps!
-  - Use the other strips for a bouncing ball and a chomping shark, then watch all three films.
+  - Use the other strips for a bouncing ball and a chomping shark, then watch all three cartoons.
 say:
   - It's really moving!
   - What will change in the second picture?

@@ -20,7 +20,7 @@ benefits:
   - Swapping trucks shows that different wheels leave different marks.
 supplies:
   - materialId: toy-vehicles
-    label: 2 chunky, washable push trucks with fixed wheels
+    label: 2 chunky, washable push trucks with wheels that can't come off
   - materialId: paint
     label: 2 tablespoons of non-toxic washable paint
   - materialId: small-boxes
@@ -29,8 +29,9 @@ supplies:
   - materialId: washcloth
     label: A wet washcloth
 hazards: []
+safetyNote: Stay within reach, and steer a painty truck back to the cardboard if it heads for a mouth.
 steps:
-  - Lay the cardboard plain side up on a wipe-clean floor. Spread a thin patch of paint at one end.
+  - Lay the cardboard plain side up on a floor you can mop. Spread a thin patch of paint at one end.
   - Roll a truck back and forth in the paint, then drive it over to your child.
   - Let them push it wherever they like. When the tracks fade, steer back to the paint to fill up.
   - Park both trucks on the washcloth and rub wheels and hands clean.

@@ -9,10 +9,10 @@ durationMin: 15
 setupMin: 0
 difficulty: medium
 setting: either
-playersMin: 1
+playersMin: 2
 playersMax: 5
 mess: low
-adult: nearby
+adult: joins
 moments: [car, waiting]
 skills: [Sounds and letters, Focus and self-control]
 benefits:

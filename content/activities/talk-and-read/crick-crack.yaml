@@ -5,7 +5,7 @@ summary: Tell a trickster tale that only goes on when listeners shout back.
 description: Caribbean storytellers call "Crick?" and the crowd answers "Crack!" to show they are listening. Try it with this short tale of Anansi, the greedy spider.
 ageMin: 3
 ageMax: 7
-durationMin: 10
+durationMin: 5
 setupMin: 0
 difficulty: easy
 setting: either
@@ -21,9 +21,9 @@ benefits:
 supplies: []
 hazards: [W-car]
 steps:
-  - Practice the call and its answer. Spring it on your child all through the story, especially before the good parts.
+  - Call "Crick?" and teach your child to answer "Crack!" Spring it on them all through the story, especially before the good parts.
   - Tell how Anansi's eight friends were all cooking dinner. Ask your child who they were and what smelled so good.
-  - Explain that he wanted every meal. He spun a web from each leg to a pot and said, "Tug when it's ready."
+  - Explain that he wanted every meal. He spun a web from each leg to a different pot and said, "Tug when it's ready."
   - Have one friend tug, then two, then all eight at once! Groan as his legs stretch longer and longer.
   - Snap the webs, and say that spiders have had thin legs ever since. Trade one last, loudest call.
 say:

@@ -26,11 +26,11 @@ supplies:
   - materialId: glue
     label: Children's glue
   - materialId: paper
-    label: 2 sheets of paper
+    label: 3 sheets of paper
 hazards: [W-hunt]
 steps:
-  - Think up a short, cheeky message together, such as "I have your hat."
-  - Say the first word slowly, and help your child work out which letters it needs.
+  - Think up a short, silly message together, such as "I have your hat."
+  - Print it in big capitals, saying each sound, so your child knows which letters to look for.
   - Search the headlines and cut a rough square around each find. An upside-down M can stand in for W.
   - Line the letters up, with two fingers of space between words. Read it through before gluing.
   - Make a second note with the demand, like "Pay 3 hugs."

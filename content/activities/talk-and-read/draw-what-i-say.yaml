@@ -3,7 +3,7 @@ title: Draw What I Say
 emoji: 🗣️
 summary: Your child describes a hidden picture while you try to copy it.
 description: They said three legs, but they never said where. Comparing the two drawings gets a big laugh and shows which words were missing.
-ageMin: 4
+ageMin: 5
 ageMax: 7
 durationMin: 15
 setupMin: 1

@@ -23,7 +23,7 @@ supplies:
   - materialId: picture-books
     label: A well-loved book that rhymes or repeats
 hazards: []
-safetyNote: If you read lying down, hold the book to one side of your child's face.
+safetyNote: If you read lying down, don't hold the book above your child's face, in case it slips.
 steps:
   - Cuddle up and read the first two pages as usual.
   - Slow down on a familiar line and stop before its last word. Raise your eyebrows and wait five seconds.

@@ -20,10 +20,10 @@ benefits:
   - A foot that is also a phone is a first pretend joke.
 supplies: []
 hazards: []
-safetyNote: Play on the floor, and bring your head to the foot so the leg stays relaxed.
+safetyNote: Play on the floor. Hold the foot loosely, a little way from your face, in case of happy kicks.
 steps:
   - Lie down near your child's feet. Say "Ring, ring!" and look around for the noise.
-  - Put your ear by one sole. "Hello? Oh, it's the dog! Yes, they're right here."
+  - Cup one heel in your hand and lean your ear toward it. "Hello? Oh, it's the dog! Yes, they're right here."
   - Hold your hand to your child's ear and say it's for them. Wait for any hello, then woof a reply.
   - Say bye-bye and hang up by pressing the big toe. Answer the other foot, and stop when the callers run out.
 say:

@@ -2,7 +2,7 @@ id: goodnight-everything
 title: Goodnight, Everything
 emoji: 🌙
 summary: Carry your child around and wish the things at home goodnight.
-description: The fridge is going to sleep, and so is the front door. The same short round each evening teaches everyday words and shows that nothing exciting is being missed.
+description: The fridge is going to sleep, and so is the front door. The same short round each evening teaches everyday words and shows that everyone else is settling down too.
 ageMin: 1
 ageMax: 3
 durationMin: 5

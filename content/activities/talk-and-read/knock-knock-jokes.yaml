@@ -25,10 +25,10 @@ steps:
   - Answer "Boo." When they ask "Boo who?" say, "Don't cry, it's only me!"
   - Knock as "Lettuce," ending with "Lettuce in, it's cold!" Then be "Tank," ending with "You're welcome."
   - Have your child tell all three back to you. Laugh as if they were new.
-  - Invent some together from names that sound like other words. Try Olive, Justin, Anita or Ken.
+  - Invent more from names that sound like other words. Start with "Olive you," "Justin time" or "Anita hug."
   - Choose the best one, and decide who will hear it next.
 say:
-  - Say it slowly. What does Olive you sound like?
+  - Say it slowly. What else does it sound like?
   - That is so bad that I love it.
 easier: Learn just the Boo joke, and swap parts until it flows.
 harder: Be the interrupting cow, and moo before the other person can finish asking.

@@ -29,7 +29,7 @@ supplies:
     label: A wide brush
 hazards: []
 steps:
-  - Secretly write your child's name in big letters, pressing hard. Scatter their first letter five times over a second sheet.
+  - Secretly write your child's name in big letters with the white crayon, pressing hard. Scatter their first letter five times over a second sheet.
   - Hand over the first page and say you think it is hiding something. Let them sweep paint across it.
   - Read out the name once it shows, and point to the letter that starts it.
   - Let them search the second page for all five copies of that letter.

@@ -33,8 +33,8 @@ steps:
   - Fold three sheets in half like greeting cards. Ask your child who the book is about and what they want.
   - Have them draw inside each card. One shows the start, one shows what goes wrong, and one shows the fix.
   - Write their exact words under each picture, saying them as you go.
-  - Close the cards and stack them in order, folds together. Glue each back to the next front, then take a half-hour break.
-  - Glue the fourth sheet around the outside. Let your child design the cover and add their name.
+  - Stack the closed cards in order, folds on the left. Glue the back of each to the next, then take a half-hour break.
+  - Fold the fourth sheet around the stack and glue it on. Let your child design the cover and add their name.
   - Introduce the author and read the book aloud. Keep it with their other favorites.
 say:
   - Slow down, I want to get every word.

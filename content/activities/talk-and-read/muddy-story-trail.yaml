@@ -5,7 +5,7 @@ summary: Walk a lost toy animal home through real leaves, mud and rain.
 description: This is a journey story your child can put their hands in. Each place has its own chant, and the hero gets gloriously dirty.
 ageMin: 2
 ageMax: 5
-durationMin: 20
+durationMin: 15
 setupMin: 4
 difficulty: easy
 setting: outdoor

@@ -3,7 +3,7 @@ title: One-Word-at-a-Time Story
 emoji: 🗨️
 summary: Build a story together when each of you may add only one word.
 description: You were heading for a princess, but your child says "potato." No one can steer for long, so the tale surprises everybody.
-ageMin: 5
+ageMin: 6
 ageMax: 7
 durationMin: 10
 setupMin: 0
@@ -22,10 +22,10 @@ supplies: []
 hazards: [W-car]
 steps:
   - Agree on a title, such as "The Worst Birthday Ever."
-  - Say "One." Your child adds a word, maybe "day," and you add the next.
+  - Start with the word "One." Your child adds a word, maybe "day," and you add the next.
   - Keep going, and accept every word. Anyone may say "ding" to end a sentence.
   - Repeat the sentence so far if someone gets stuck. Slip in "suddenly" or "but" to stir things up.
-  - Start a sentence with "Finally" after a few minutes. Then retell the whole thing in a serious newsreader voice.
+  - Start a sentence with "Finally" after a few minutes. Then retell the whole thing in a serious news anchor voice.
 say:
   - I did not see that coming.
   - The enormous, hairy... what?

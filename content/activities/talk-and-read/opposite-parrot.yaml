@@ -3,7 +3,7 @@ title: Opposite Parrot
 emoji: 🦜
 summary: Meet a parrot who always squawks the opposite of what it hears.
 description: Say "big," and this contrary bird says "little." Your child gets to disagree with everything you say, and be right every time.
-ageMin: 3
+ageMin: 4
 ageMax: 6
 durationMin: 5
 setupMin: 0
@@ -13,7 +13,7 @@ playersMin: 2
 playersMax: 4
 mess: low
 adult: leads
-moments: [car, waiting, cooking]
+moments: [car, cooking]
 skills: [Talking and listening, Focus and self-control]
 benefits:
   - Learning words in pairs makes both meanings clearer.
@@ -31,4 +31,4 @@ say:
 easier: Use the same three pairs, with a high or low voice as a hint.
 harder: Give whole sentences to flip, like "The tiny dog is asleep."
 olderChild: Be the parrot trainer, and think of words that the little one can turn around.
-keywords: [opposites, opposite day, antonyms, vocabulary, word game, pirates]
+keywords: [opposites, opposite day, antonyms, vocabulary, word game, parrots]

@@ -26,9 +26,9 @@ supplies:
     alternatives: [crayons]
 hazards: []
 steps:
-  - Zip your lips. Print "Hi! Are you a frog?" with a yes and a no to circle.
-  - Fold it and slide it over like a spy. Let your child mark an answer and sneak it back.
-  - Reply with something that needs a word, like "Then what are you?"
+  - Zip your lips. Print "Cat or dog?" in big, clear letters.
+  - Fold it and slide it over like a spy. Let your child circle one and sneak it back.
+  - Draw the pet they chose and add "Big or not?" Next, send "Name?" with a line to write on.
   - Keep trading. Pictures can fill in for hard words, and nobody fixes spelling.
   - Send "Ask me!" so they get a turn at questions.
   - Write one last note for them to keep, and unzip your lips.

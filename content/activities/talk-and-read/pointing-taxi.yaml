@@ -24,11 +24,11 @@ safetyNote: Hold your child with both arms, stay on level ground, and stop short
 steps:
   - Settle your child on your hip. Rumble like an engine and ask, "Where to?"
   - Wait for a point, a lean or a long look. Set off that way with a beep.
-  - Pull up and name the thing three times, as in "coat, soft coat, your coat." Let them touch it if they can.
+  - Pull up and name the thing three times, as in "coat, soft coat, your coat." Let them pat anything harmless.
   - Take five or six more trips. Call "Last stop!" and set your passenger down.
 say:
   - Where to?
-  - The lamp! Beep, beep.
+  - The door! Beep, beep.
 easier: Stand between two things and drive to whichever your child looks at.
 harder: Offer two places by name and wait for a word before you go.
 olderChild: Be the tour guide. Walk ahead to each stop and tell the little one what that thing is for.

@@ -30,6 +30,6 @@ say:
   - Mmm. It tickles!
   - Your turn.
 easier: Just hum, stopping when their hand comes off and starting when it returns.
-harder: Hide your mouth, make a noise, and see if your child can work out how.
+harder: Hide your mouth, make a noise, and see if your child can copy it by ear.
 olderChild: Invent a mouth noise that nobody has tried yet, and show it to the little one in slow motion.
 keywords: [mouth noises, blowing raspberries, speech sounds, lap game]

@@ -24,9 +24,9 @@ supplies:
 hazards: [W-sun]
 safetyNote: Use a dry playground or patio where no cars or cyclists pass.
 steps:
-  - Chalk six words in a big loop, five strides apart. Try hop, run, spin, flap, stomp and zigzag.
+  - Chalk six words in a big loop, five strides apart. Try hop, run, jump, flap, stomp and zigzag.
   - Have your child read the first word and travel that way to the second.
-  - Let them finish the loop, then count how long a second lap takes.
+  - Let them finish the loop, then count out loud to time a second lap.
   - Sneak an extra word beside two of them, like "fast" or "and yell." Send them around again.
   - Hand over the chalk so they can write three orders. Any spelling you can read counts.
   - Obey their trail exactly, and end on a spot marked "hug."

@@ -24,7 +24,7 @@ steps:
   - Click your tongue like a racket and serve an easy word, such as "cat."
   - Have your child click and hit back a rhyme. Keep the rally going and count the hits.
   - Call "What's that?" when you hear an invented word. Any good explanation keeps it in play.
-  - Serve afresh when you both run dry. "Bee," "log," "cake" and "night" all go a long way.
+  - Serve a new word when you both run dry. "Bee," "log," "cake" and "night" all go a long way.
   - Try to beat your longest rally, then squeeze its words into one ridiculous sentence.
 say:
   - Log, frog. Great return!

@@ -23,7 +23,7 @@ hazards: [W-car]
 steps:
   - Say a word and lean on its ending, like "busss."
   - Have your child start a new word with that sound, such as "soup." Go by ear, not by spelling.
-  - Carry on in turns, with no repeats.
+  - Keep taking turns, with no repeats.
   - Add the trap once it flows. A word like "lion" or "moon" breaks the chain.
   - Let whoever broke it begin the next. Play three chains and see which ran longest.
 say:

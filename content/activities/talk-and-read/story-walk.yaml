@@ -1,5 +1,5 @@
 id: story-walk
-title: Story Walk
+title: Baby Dragon Story Walk
 emoji: 🐉
 summary: Turn the things you pass into clues about a runaway baby dragon.
 description: That crack is where it landed, and that cloud is its smoke. A familiar walk becomes a tale, and tired legs hurry on to the next chapter.

@@ -26,7 +26,7 @@ steps:
   - Whisper something odd to your neighbor, just once. Try "Six sleepy sheep stole my slippers."
   - Have each player pass on whatever they think they heard.
   - Ask the last person to say it aloud, then reveal how it began.
-  - Take turns starting. With only three players, whisper fast and send it around twice.
+  - Take turns starting. With only three players, make the message longer and whisper it fast.
   - Finish by passing along something kind.
 say:
   - Just say what you heard, even if it's nonsense.

@@ -1,5 +1,5 @@
 id: three-billy-goats
-title: Three Billy Goats
+title: Three Billy Goats Gruff
 emoji: 🐐
 summary: Retell the troll story with a towel for a bridge.
 description: In this Norwegian folk tale, three goats talk their way past a hungry troll. Your child plays all three, and you lie by the bridge and grumble.
@@ -23,9 +23,9 @@ supplies:
     label: A big towel
     alternatives: [blanket]
 hazards: [W-space]
-safetyNote: Lay the bridge on carpet, where it will not slide.
+safetyNote: Cloth slides on a hard floor. With no carpet, play on an invisible bridge instead.
 steps:
-  - Spread out the bridge and lie beside it. Explain that three goats want the grass across the river, but a troll lives here.
+  - Spread the towel on carpet as a bridge, and lie beside it. Explain that three goats want to cross, and you are the troll.
   - Have your child tiptoe on as the tiny goat. Growl, "Who's on my bridge? You look like lunch!"
   - Whisper their line, "Wait for the next goat, it's bigger!" Let them pass, then repeat with the middle goat.
   - Call for the biggest goat, who stomps on and bellows, "Go away, troll!"

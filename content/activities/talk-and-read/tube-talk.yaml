@@ -20,7 +20,7 @@ benefits:
   - Passing the tube makes it clear who speaks and who listens.
 supplies:
   - materialId: cardboard-tubes
-    label: A clean cardboard tube
+    label: A clean paper towel tube
 hazards: []
 safetyNote: Keep your child seated with the tube, and never call through it into an ear.
 steps:
@@ -34,4 +34,4 @@ say:
 easier: Do all the tooting while your child feels the air at the far end.
 harder: Take turns announcing news, such as "The cat is asleep!"
 olderChild: Cup your hands into a megaphone and be the faraway echo of whatever the little one says.
-keywords: [toilet rolls, megaphone, silly voices, speech sounds, babbling]
+keywords: [cardboard tubes, megaphone, silly voices, speech sounds, babbling]

@@ -1,7 +1,7 @@
 id: wake-up-the-pictures
 title: Wake Up the Pictures
 emoji: 📖
-summary: Skip the words, and knock, stroke and nibble your way through a book.
+summary: Skip the words, and knock, pat and sniff your way through a book.
 description: Any board book is a touch-and-feel book if you supply the noises. Your child pats a cat and it purrs, or knocks on a door and someone answers.
 ageMin: 1
 ageMax: 3
@@ -25,7 +25,7 @@ hazards: []
 safetyNote: Choose a sturdy book with no loose flaps, since it may get chewed.
 steps:
   - Snuggle up, sitting or lying, and let your child open the book anywhere.
-  - Pick one picture and treat it as real. Stroke the cat, sniff the dinner, or knock on the door.
+  - Pick one picture and treat it as real. Pet the cat, sniff the dinner, or knock on the door.
   - Tilt the page toward your child. Whatever they touch, name it and give it a soft sound.
   - Let them turn pages in any order. When they shut the book, pat the cover and tell everyone inside to rest.
 say:

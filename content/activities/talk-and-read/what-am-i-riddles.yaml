@@ -21,8 +21,8 @@ benefits:
 supplies: []
 hazards: [W-car]
 steps:
-  - Be a snail, but don't say so. "I have no legs. I am slow. I carry my house."
-  - Pause for one guess after each clue.
+  - Tell your child to guess what you are. They get one guess after each clue.
+  - Start as a snail. "I have no legs. I am slow. I carry my house."
   - Try an umbrella. "I fold up. I go over your head. I love the rain."
   - Try a toothbrush. "I am bristly. I work twice a day. I go in your mouth."
   - Invite your child to be something. Prompt them with how it looks, where it lives and what it does.

@@ -1,8 +1,8 @@
 id: wheres-your-nose
 title: Where's Your Nose?
 emoji: 👃
-summary: Search for a missing nose and find knees, toes and ears on the way.
-description: Naming body parts turns into a comedy when you keep looking in the wrong place. Sooner or later, your child will step in and show you.
+summary: Find your nose, find theirs, and let the two say hello.
+description: In this first game of naming body parts, each one has a friend to meet. Noses rub, hands pat and knees bump, so every new word ends in a giggle.
 ageMin: 1
 ageMax: 3
 durationMin: 5
@@ -17,20 +17,19 @@ moments: [waiting, lying-down]
 skills: [Talking and listening, Playing together]
 benefits:
   - Hearing a word while feeling the spot ties the two together.
-  - Your child gets to be the one who helps you out.
+  - Finding the same parts on you both shows how alike you are.
 supplies: []
 hazards: []
 safetyNote: Touch lightly, keep clear of the eyes, and pause if your child turns away.
 steps:
-  - Sit or lie face to face. Wonder out loud where your child's nose has gone.
-  - Pat a foot hopefully and say, "No, that's your foot." Try a knee, then the tummy.
-  - Look stumped and wait for a point or a giggle. Then find it with a joyful "Nose!"
-  - Lose an ear next, then a hand. End by kissing each thing you found.
+  - Sit or lie face to face. Tap your own nose, say "My nose," and let your child feel it.
+  - Ask where their nose is, and give them time to point before you tap it. Then rub noses and say, "Hello, nose!"
+  - Find your hand and theirs, and let the two meet with a pat. Do the same with cheeks, then knees.
+  - Go around again, waiting a little longer before you help. End with noses saying bye-bye.
 say:
-  - Where's that nose?
-  - That's your knee!
-  - Found it!
-easier: Make only one wrong stop, and hunt for the nose every time.
-harder: Lose trickier parts, like an elbow, an ankle or an eyebrow.
-olderChild: Cover your own nose with both hands, and let the little one dig it out.
+  - Where's your nose?
+  - Hello, hand!
+easier: Keep to noses, and do all the pointing yourself.
+harder: Ask for odd pairs to meet, like their elbow and your chin.
+olderChild: Call out the next part to find, and bring your own over to greet the little one's.
 keywords: [naming body parts, first words, pointing, lap game, diaper change]

@@ -26,6 +26,7 @@ steps:
   - Set the scene with the opposite. "Long ago, Giraffe had no neck at all."
   - Ask what happened one day. Nudge with "Who saw?" or "What did they try?"
   - Say the ending together, "And so it is, to this very day."
+  - Trade jobs for one more. Your child asks why, and you have to know.
 say:
   - I have always wondered about that.
   - How did Giraffe feel afterward?
