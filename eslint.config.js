@@ -1,5 +1,6 @@
 const reactNative = require('@react-native/eslint-config/flat');
 const {importX, createNodeResolver} = require('eslint-plugin-import-x');
+const bans = require('./eslint.bans');
 
 /** The app from the top down. A layer imports only from the layers below it. */
 const layers = [
@@ -55,6 +56,7 @@ module.exports = [
     files: ['**/*.{ts,tsx}'],
     rules: {'@typescript-eslint/no-explicit-any': 'error'},
   },
+  {files: ['index.js', ...appFiles], rules: bans},
   {
     files: appFiles,
     ignores: ['utils/log.ts'],
