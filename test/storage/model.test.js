@@ -88,7 +88,8 @@ test.each(PLATFORMS)(
 
     /** Faults go on striking while the parent relaunches and taps Try again. */
     async function recover() {
-      while (disk.crashed || isUnreadable()) {
+      for (let tries = 0; disk.crashed || isUnreadable(); tries++) {
+        expect(tries).toBeLessThan(200);
         if (disk.crashed) {
           tally.crashes++;
           disk.restart();
