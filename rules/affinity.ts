@@ -3,7 +3,8 @@ import {SKILLS} from '../config/categories';
 /** What an unrated entry counts as, and what is assumed of untried skills. */
 export const NEUTRAL_RATING = 3;
 
-type Total = {plays: number; stars: number};
+/** `sign` says whether inclusion and exclusion adds this total or takes it away. */
+type Total = {plays: number; stars: number; sign: number};
 
 /**
  * For each set of skills, written as bits, the entries whose activity
@@ -13,16 +14,23 @@ export type SkillTotals = Map<number, Total>;
 
 const BITS = new Map(SKILLS.map((skill, place) => [skill, 1 << place]));
 
-const bitsOf = (skills: readonly string[]) =>
-  skills.reduce((bits, skill) => bits | (BITS.get(skill) ?? 0), 0);
+function bitsOf(skills: readonly string[]): number {
+  let bits = 0;
+  for (const skill of skills) {
+    bits |= BITS.get(skill) ?? 0;
+  }
+  return bits;
+}
 
-const isOddSized = (set: number): boolean =>
-  set !== 0 && !isOddSized(set & (set - 1));
+/** 1 for a set of odd size, and -1 for one of even size. */
+const signOf = (set: number): number =>
+  set === 0 ? -1 : -signOf(set & (set - 1));
 
 export function addPlays(
   totals: SkillTotals,
   skills: readonly string[],
-  {plays, stars}: Total,
+  plays: number,
+  stars: number,
 ): void {
   const all = bitsOf(skills);
   for (let subset = all; subset > 0; subset = (subset - 1) & all) {
@@ -31,7 +39,7 @@ export function addPlays(
       total.plays += plays;
       total.stars += stars;
     } else {
-      totals.set(subset, {plays, stars});
+      totals.set(subset, {plays, stars, sign: signOf(subset)});
     }
   }
 }
@@ -53,9 +61,8 @@ export function affinityFor(
   for (let subset = all; subset > 0; subset = (subset - 1) & all) {
     const total = totals.get(subset);
     if (total) {
-      const sign = isOddSized(subset) ? 1 : -1;
-      plays += sign * total.plays;
-      stars += sign * total.stars;
+      plays += total.sign * total.plays;
+      stars += total.sign * total.stars;
     }
   }
   return plays > 0 ? stars / plays : NEUTRAL_RATING;

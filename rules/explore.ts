@@ -1,7 +1,8 @@
+import type {Day} from '../utils/day';
 import {groupBy, preferring} from '../utils/lists';
 import type {Activity, Catalogue} from './activity';
 import {lasts, matcherFor, type FilterState} from './filters';
-import {hasRested, HIGH_RATING, historyOf} from './history';
+import {hasRested, HIGH_RATING, historyOf, type ChildHistory} from './history';
 import type {Audience} from './ranking';
 import {oneThingShort} from './supplies';
 import {agesOf, fitsAges} from './together';
@@ -32,22 +33,34 @@ const categoriesInTurn = (activities: readonly Activity[]) =>
     .sort((a, b) => a.turn - b.turn)
     .map(({activity}) => activity);
 
+function forYou(eligible: readonly Activity[], {players, favorites}: Audience) {
+  const isUnpinned = ({id}: Activity) => !favorites.has(id);
+  const picks =
+    players.length > 0
+      ? eligible.slice(0, FOR_YOU_SIZE + favorites.size).filter(isUnpinned)
+      : categoriesInTurn(eligible.filter(isUnpinned));
+  return picks.slice(0, FOR_YOU_SIZE);
+}
+
 /** Everyone who has rated it last gave it 4 or 5, and nobody has played it lately. */
 function isWorthRepeating(
   {id}: Activity,
-  {players, history, today}: Audience,
+  pasts: readonly ChildHistory[],
+  today: Day,
 ): boolean {
   let loved = false;
-  for (const child of players) {
-    const tally = historyOf(child, history).byActivity.get(id);
-    const rating = tally?.lastRated?.rating;
-    if (
-      (rating && rating < HIGH_RATING) ||
-      !hasRested(tally, REST_DAYS, today)
-    ) {
-      return false;
+  for (const {byActivity} of pasts) {
+    const tally = byActivity.get(id);
+    if (tally) {
+      const rating = tally.lastRated?.rating;
+      if (
+        (rating && rating < HIGH_RATING) ||
+        !hasRested(tally, REST_DAYS, today)
+      ) {
+        return false;
+      }
+      loved ||= Boolean(rating);
     }
-    loved ||= Boolean(rating);
   }
   return loved;
 }
@@ -71,22 +84,20 @@ export function exploreRows(
   audience: Audience,
   filters: FilterState,
 ): ExploreRows {
+  const {players, history, today} = audience;
   const matches = matcherFor(filters);
-  const ages = agesOf(audience.players, audience.today);
+  const ages = agesOf(players, today);
+  const pasts = players.map(child => historyOf(child, history));
   const eligible = ranked.filter(matches);
-  const unpinned = eligible.filter(({id}) => !audience.favorites.has(id));
   const pinned = [...audience.favorites].flatMap(
     id => catalogue.activityById.get(id) ?? [],
   );
   const favorites = pinned.filter(matches);
   return {
     eligible,
-    forYou: (ages ? unpinned : categoriesInTurn(unpinned)).slice(
-      0,
-      FOR_YOU_SIZE,
-    ),
+    forYou: forYou(eligible, audience),
     playAgain: eligible.filter(activity =>
-      isWorthRepeating(activity, audience),
+      isWorthRepeating(activity, pasts, today),
     ),
     quick: eligible.filter(activity => lasts(activity, '0-10')),
     favorites,

@@ -33,16 +33,18 @@ export const NO_FILTERS: FilterState = {
   moment: null,
 };
 
-/** Least and most minutes. An hour exactly is in both of the last two. */
-const MINUTES: Record<Duration, [number, number]> = {
-  '0-10': [0, 10],
-  '10-30': [11, 30],
-  '30-60': [31, 60],
-  '60+': [60, Infinity],
+/** An hour exactly is in both of the last two. */
+const MINUTES: Record<Duration, {least: number; most: number}> = {
+  '0-10': {least: 0, most: 10},
+  '10-30': {least: 11, most: 30},
+  '30-60': {least: 31, most: 60},
+  '60+': {least: 60, most: Infinity},
 };
 
-export const lasts = ({durationMin}: Activity, duration: Duration) =>
-  MINUTES[duration][0] <= durationMin && durationMin <= MINUTES[duration][1];
+export function lasts({durationMin}: Activity, duration: Duration): boolean {
+  const {least, most} = MINUTES[duration];
+  return least <= durationMin && durationMin <= most;
+}
 
 export const isPlayableIn = (activity: Activity, setting: Setting) =>
   activity.setting === setting || activity.setting === 'either';
@@ -84,7 +86,13 @@ function activeTests(filters: FilterState): Test[] {
 export const activeFilterCount = (filters: FilterState) =>
   activeTests(filters).length;
 
+const both =
+  (first: Test, second: Test): Test =>
+  activity =>
+    first(activity) && second(activity);
+
+/** Joined up once, since search calls it for every hit of every keystroke. */
 export function matcherFor(filters: FilterState): Test {
   const tests = activeTests(filters);
-  return activity => tests.every(test => test(activity));
+  return tests.length > 0 ? tests.reduce(both) : () => true;
 }

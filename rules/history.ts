@@ -1,5 +1,6 @@
 import {dayWrittenIn, type Day} from '../utils/day';
 import {groupBy} from '../utils/lists';
+import {remembered} from '../utils/remembered';
 import type {Catalogue} from './activity';
 import {addPlays, NEUTRAL_RATING, type SkillTotals} from './affinity';
 import type {Child, HistoryEntry} from './records';
@@ -11,13 +12,13 @@ export const HIGH_RATING = 4;
 export type Tally = {
   /** The day of each play. */
   days: Day[];
-  /** The days on which it was rated 1 or 2. */
-  lowDays: Day[];
+  /** The days on which it was rated 1 or 2, if there are any. */
+  lowDays: Day[] | null;
   /** How many plays were rated, and their stars in all. */
   ratings: number;
   stars: number;
   lastRated: HistoryEntry | null;
-  lastRatedDay: number;
+  lastRatedDay: Day;
 };
 
 export type ChildHistory = {
@@ -28,19 +29,36 @@ export type ChildHistory = {
 };
 
 /** The family's history, summed up by child id. Every other rule reads this. */
-export type History = ReadonlyMap<string, ChildHistory>;
+export type History = (childId: string) => ChildHistory;
 
 const instantOf = (entry: HistoryEntry) => Date.parse(entry.completedAt);
 
-function count(tally: Tally, entry: HistoryEntry, day: Day): void {
-  tally.days.push(day);
+function countPlay(tallies: Map<string, Tally>, activityId: string, day: Day) {
+  let tally = tallies.get(activityId);
+  if (tally) {
+    tally.days.push(day);
+  } else {
+    tally = {
+      days: [day],
+      lowDays: null,
+      ratings: 0,
+      stars: 0,
+      lastRated: null,
+      lastRatedDay: day,
+    };
+    tallies.set(activityId, tally);
+  }
+  return tally;
+}
+
+function countRating(tally: Tally, entry: HistoryEntry, day: Day): void {
   if (entry.rating === null) {
     return;
   }
   tally.ratings += 1;
   tally.stars += entry.rating;
   if (entry.rating <= LOW_RATING) {
-    tally.lowDays.push(day);
+    (tally.lowDays ??= []).push(day);
   }
   if (
     tally.lastRated === null ||
@@ -57,65 +75,40 @@ function sumUpChild(
   entries: readonly HistoryEntry[],
   {activityById}: Catalogue,
 ): ChildHistory {
-  const byDay = new Map<Day, HistoryEntry[]>();
+  const byDay = groupBy(entries, entry => dayWrittenIn(entry.completedAt));
   const byActivity = new Map<string, Tally>();
-  // Grouping by the written date first means each date is parsed only once.
-  groupBy(entries, entry => entry.completedAt.slice(0, 10)).forEach(
-    (sameDay, date) => {
-      const day = dayWrittenIn(date);
-      byDay.set(day, sameDay);
-      sameDay.forEach(entry => {
-        let tally = byActivity.get(entry.activityId);
-        if (!tally) {
-          tally = {
-            days: [],
-            lowDays: [],
-            ratings: 0,
-            stars: 0,
-            lastRated: null,
-            lastRatedDay: 0,
-          };
-          byActivity.set(entry.activityId, tally);
-        }
-        count(tally, entry, day);
-      });
-    },
-  );
+  byDay.forEach((sameDay, day) => {
+    for (const entry of sameDay) {
+      countRating(countPlay(byActivity, entry.activityId, day), entry, day);
+    }
+  });
 
   const skills: SkillTotals = new Map();
   byActivity.forEach(({days, ratings, stars}, activityId) => {
-    addPlays(skills, activityById.get(activityId)?.skills ?? [], {
-      plays: days.length,
-      stars: stars + (days.length - ratings) * NEUTRAL_RATING,
-    });
+    const practiced = activityById.get(activityId)?.skills ?? [];
+    const unrated = days.length - ratings;
+    addPlays(skills, practiced, days.length, stars + unrated * NEUTRAL_RATING);
   });
   return {total: entries.length, byDay, byActivity, skills};
 }
 
-/** The only place that goes through the entries. */
-export function sumUpHistory(
+/** The only place that goes through the entries: once for each child, when first asked. */
+export const sumUpHistory = (
   entries: readonly HistoryEntry[],
   catalogue: Catalogue,
-): History {
-  const byChild = [...groupBy(entries, entry => entry.childId)];
-  return new Map(
-    byChild.map(([childId, own]) => [childId, sumUpChild(own, catalogue)]),
+): History =>
+  remembered(childId =>
+    sumUpChild(
+      entries.filter(entry => entry.childId === childId),
+      catalogue,
+    ),
   );
-}
 
-const NOTHING_YET: ChildHistory = {
-  total: 0,
-  byDay: new Map(),
-  byActivity: new Map(),
-  skills: new Map(),
-};
-
-export const historyOf = (child: Child, history: History) =>
-  history.get(child.id) ?? NOTHING_YET;
+export const historyOf = (child: Child, history: History) => history(child.id);
 
 /** Whether this many days have gone by since every play, even one dated ahead. */
-export const hasRested = (tally: Tally | undefined, days: number, today: Day) =>
-  !tally || tally.days.every(day => today - day >= days);
+export const hasRested = ({days}: Tally, rest: number, today: Day) =>
+  days.every(day => today - day >= rest);
 
 export const daysNewestFirst = ({byDay}: ChildHistory) =>
   [...byDay.keys()].sort((a, b) => b - a);

@@ -25,6 +25,22 @@ function percentages(counts: readonly number[]): number[] {
   );
 }
 
+/** The first three in this order, without sorting all the rest. */
+function topOf<T>(items: readonly T[], order: (a: T, b: T) => number): T[] {
+  let top: T[] = [];
+  for (const item of items) {
+    if (top.length < TOP || order(item, top[TOP - 1]) < 0) {
+      top = [...top, item].sort(order).slice(0, TOP);
+    }
+  }
+  return top;
+}
+
+const practicedSkills = ({skills}: ChildHistory) =>
+  SKILLS.map(skill => ({skill, plays: timesPracticed(skills, skill)})).filter(
+    ({plays}) => plays > 0,
+  );
+
 const playsByWeek = ({byDay}: ChildHistory, today: Day) =>
   range(WEEKS, 1 - WEEKS).map(weeks => {
     const monday = addDays(mondayOf(today), weeks * 7);
@@ -60,13 +76,7 @@ export function insightsOf(
 
   const shares = percentages(SETTINGS.map(setting => plays.get(setting) ?? 0));
   return {
-    topSkills: SKILLS.map(skill => ({
-      skill,
-      plays: timesPracticed(past.skills, skill),
-    }))
-      .filter(skill => skill.plays > 0)
-      .sort((a, b) => b.plays - a.plays)
-      .slice(0, TOP),
+    topSkills: topOf(practicedSkills(past), (a, b) => b.plays - a.plays),
     settings: SETTINGS.map((setting, at) => ({setting, percent: shares[at]})),
     averageRating: allRatings > 0 ? allStars / allRatings : null,
     untried: CATEGORY_NAMES.filter(category => !plays.has(category)),
@@ -75,9 +85,7 @@ export function insightsOf(
       plays: plays.get(category) ?? 0,
     })),
     weeks: playsByWeek(past, today),
-    mostLoved: loved
-      .sort((a, b) => b.rating - a.rating || b.plays - a.plays)
-      .slice(0, TOP),
+    mostLoved: topOf(loved, (a, b) => b.rating - a.rating || b.plays - a.plays),
   };
 }
 

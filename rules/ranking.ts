@@ -59,13 +59,13 @@ export function rankFor(
     : ({id}: Activity) => jitterFor('', id, today);
 
   const scored: {activity: Activity; score: number}[] = [];
-  activities.forEach(activity => {
+  for (const activity of activities) {
     if (fitsAges(activity, ages) && !dismissed.has(activity.id)) {
       const score = scoreOf(activity);
       if (score !== EXCLUDED) {
         scored.push({activity, score});
       }
     }
-  });
+  }
   return scored.sort((a, b) => b.score - a.score).map(({activity}) => activity);
 }

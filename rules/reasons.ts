@@ -37,7 +37,7 @@ export function reasonFor(
   if (newcomers.length > 0) {
     return `New for ${newcomers[0].name}`;
   }
-  return tallies.every(tally => hasRested(tally, RECENT_DAYS, today))
+  return tallies.every(tally => !tally || hasRested(tally, RECENT_DAYS, today))
     ? 'Not played lately'
     : `A good fit for ${everyone}`;
 }

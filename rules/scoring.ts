@@ -1,5 +1,5 @@
 import type {Day} from '../utils/day';
-import {hashId, scramble} from '../utils/hash';
+import {fractionFor} from '../utils/hash';
 import type {Activity} from './activity';
 import {affinityFor} from './affinity';
 import {isInRange, playAge} from './age';
@@ -17,8 +17,14 @@ export const RECENT_DAYS = 7;
 const HOLD_DAYS = 30;
 const GOLDEN_RATIO = (1 + Math.sqrt(5)) / 2;
 
-const anyWithin = (days: readonly Day[], window: number, today: Day) =>
-  days.some(day => day <= today && today - day < window);
+function anyWithin(days: readonly Day[], window: number, today: Day) {
+  for (const day of days) {
+    if (day <= today && today - day < window) {
+      return true;
+    }
+  }
+  return false;
+}
 
 function noveltyOf(tally: Tally | undefined, today: Day) {
   if (!tally) {
@@ -36,7 +42,7 @@ export function jitterFor(
   activityId: string,
   today: Day,
 ): number {
-  const start = scramble(hashId(childId) ^ hashId(activityId)) / 2 ** 32;
+  const start = fractionFor(childId, activityId);
   return ((start + today * GOLDEN_RATIO) % 1) * MAX_JITTER;
 }
 
@@ -58,7 +64,7 @@ export const appealFor: Scorer = (
 ) => {
   const {byActivity, skills} = historyOf(child, history);
   const tally = byActivity.get(activity.id);
-  if (tally && anyWithin(tally.lowDays, HOLD_DAYS, today)) {
+  if (tally?.lowDays && anyWithin(tally.lowDays, HOLD_DAYS, today)) {
     return EXCLUDED;
   }
   return (

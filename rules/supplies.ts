@@ -19,31 +19,36 @@ export const missingSupplies = (
     supply => !supply.optional && !ownedMaterial(supply, owned),
   );
 
-const materialsFor = ({materialId, alternatives}: Supply) =>
-  [materialId].concat(alternatives);
-
-/** The materials that would do for every one of these supplies. */
-const servingAll = (supplies: readonly Supply[]) =>
-  supplies.length === 0
-    ? []
-    : materialsFor(supplies[0]).filter(id =>
-        supplies.every(supply => materialsFor(supply).includes(id)),
-      );
+const servesAll = (id: string, supplies: readonly Supply[]) =>
+  supplies.every(
+    supply => supply.materialId === id || supply.alternatives.includes(id),
+  );
 
 /** The one material that stands between the home and this activity, if it is only one. */
 export function oneThingShort(
   activity: Activity,
   owned: ReadonlySet<string>,
 ): string | null {
-  return servingAll(missingSupplies(activity, owned))[0] ?? null;
+  const missing = missingSupplies(activity, owned);
+  if (missing.length === 0) {
+    return null;
+  }
+  const {materialId, alternatives} = missing[0];
+  return (
+    [materialId, ...alternatives].find(id => servesAll(id, missing)) ?? null
+  );
 }
 
 function combine(uses: readonly Supply[]): Supply {
   const required = uses.filter(use => !use.optional);
   const optional = required.length === 0;
-  const [materialId, ...alternatives] = servingAll(optional ? uses : required);
-  const label = [...new Set(uses.map(use => use.label))].join(' + ');
-  return {materialId, label, optional, alternatives};
+  const needs = optional ? uses : required;
+  return {
+    materialId: uses[0].materialId,
+    label: [...new Set(uses.map(use => use.label))].join(' + '),
+    optional,
+    alternatives: needs[0].alternatives.filter(id => servesAll(id, needs)),
+  };
 }
 
 /** One line for each material that the activities call for, required ones first. */

@@ -1,7 +1,7 @@
 import {SMALL_PARTS_AGE} from '../config/limits';
 import type {Day} from '../utils/day';
 import type {Activity} from './activity';
-import {isInRange, playAge, yearsOld} from './age';
+import {playAge, yearsOld} from './age';
 import type {Child, Settings} from './records';
 
 /** Who is playing: the selected child first, then any others chosen with them. */
@@ -36,7 +36,8 @@ export function agesOf(players: readonly Child[], today: Day): Ages {
 /** The youngest is in range, and anyone past the range has a part of their own. */
 export const fitsAges = (activity: Activity, ages: Ages) =>
   ages === null ||
-  (isInRange(activity, ages.youngest) &&
+  (activity.ageMin <= ages.youngest &&
+    ages.youngest <= activity.ageMax &&
     (ages.oldest <= activity.ageMax || activity.olderChild !== null));
 
 export const isTooOldFor = (activity: Activity, ages: Ages) =>

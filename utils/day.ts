@@ -22,13 +22,22 @@ export const dayOf = (instant: Date) =>
 export const dayWrittenIn = (timestamp: string) =>
   (Date.parse(timestamp.slice(0, 10)) / DAY_MS) as Day;
 
-export function partsOf(day: Day) {
-  const midnight = new Date(day * DAY_MS);
-  return {
-    year: midnight.getUTCFullYear(),
-    month: midnight.getUTCMonth() + 1,
-    date: midnight.getUTCDate(),
-  };
+let lastParts = {day: 0, year: 1970, month: 1, date: 1};
+
+/** Keeps its last answer, because scoring asks about today for every activity. */
+export function partsOf(
+  day: Day,
+): Readonly<Record<'year' | 'month' | 'date', number>> {
+  if (day !== lastParts.day) {
+    const midnight = new Date(day * DAY_MS);
+    lastParts = {
+      day,
+      year: midnight.getUTCFullYear(),
+      month: midnight.getUTCMonth() + 1,
+      date: midnight.getUTCDate(),
+    };
+  }
+  return lastParts;
 }
 
 /** Noon exists on every day in every zone; midnight does not. */

@@ -17,13 +17,15 @@ export function preferring<T>(
 ) {
   const front: T[] = [];
   const back: T[] = [];
-  items.forEach(item => (passes(item) ? front : back).push(item));
+  for (const item of items) {
+    (passes(item) ? front : back).push(item);
+  }
   return front.concat(back);
 }
 
 export function groupBy<T, K>(items: readonly T[], keyOf: (item: T) => K) {
   const groups = new Map<K, T[]>();
-  items.forEach(item => {
+  for (const item of items) {
     const key = keyOf(item);
     const group = groups.get(key);
     if (group) {
@@ -31,7 +33,7 @@ export function groupBy<T, K>(items: readonly T[], keyOf: (item: T) => K) {
     } else {
       groups.set(key, [item]);
     }
-  });
+  }
   return groups;
 }
 
