@@ -72,9 +72,12 @@ test.each([
   });
 });
 
-describe('beside trying every combination', () => {
+describe.each([
+  ['real', fc.shuffledSubarray([...REAL], {minLength: 4, maxLength: 12})],
+  ['made-up', madeUpActivities(16)],
+])('beside trying every combination of some %s activities', (_, some) => {
   const requests = fc.record({
-    eligible: madeUpActivities(16),
+    eligible: some,
     minutes: length,
     moment: oneOf([null, 'car', 'bath', 'waiting']),
   });
