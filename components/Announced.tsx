@@ -13,7 +13,7 @@ export function Announced({children, ...rest}: TextProps & {children: string}) {
   }, [children]);
 
   return (
-    <Text role="status" aria-live="polite" {...rest}>
+    <Text role="status" accessibilityLiveRegion="polite" {...rest}>
       {children}
     </Text>
   );

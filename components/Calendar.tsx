@@ -91,7 +91,12 @@ export function Calendar(props: Props) {
           color={text}
           onPress={() => setMonthsBack(monthsBack + 1)}
         />
-        <Text role="heading" aria-live="polite" kind="heading" fill centered>
+        <Text
+          role="heading"
+          accessibilityLiveRegion="polite"
+          kind="heading"
+          fill
+          centered>
           {formatDay(first, 'MMMM yyyy')}
         </Text>
         <View style={styles.forward}>

@@ -4,7 +4,6 @@ import ActionSheet, {
   ScrollView,
   type ActionSheetRef,
 } from 'react-native-actions-sheet';
-import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {COLUMN_WIDTH, PINNED_TEXT_SCALE, RADIUS, SPACE} from '../config/scales';
 import {RoundButton} from './Button';
@@ -42,7 +41,6 @@ export function Sheet({
 }: Props) {
   const {card, line, track, text} = useTheme();
   const {height} = useSafeAreaFrame();
-  const still = useReducedMotion();
   // The library keeps the first handlers it is given.
   const latest = useRef({mayClose, onClosed});
 
@@ -56,9 +54,8 @@ export function Sheet({
   return (
     <ActionSheet
       ref={sheet}
-      animated={!still}
       gestureEnabled
-      enableGesturesInScrollView={false}
+
       defaultOverlayOpacity={0.55}
       onRequestClose={() => latest.current.mayClose()}
       onClose={() => latest.current.onClosed()}

@@ -44,7 +44,8 @@ export function SliderThumb({label, left, min, max, value, onChange}: Props) {
   return (
     <View
       accessible
-      role="slider"
+      // VoiceOver offers its up and down swipes only under this older name for a slider.
+      accessibilityRole="adjustable"
       tabIndex={0}
       aria-label={label}
       aria-valuemin={min}

@@ -1,5 +1,6 @@
 import type {ReactNode} from 'react';
 import {
+  Platform,
   Pressable,
   StyleSheet,
   type StyleProp,
@@ -25,7 +26,8 @@ type Props = {
 export function Tap({label, role = 'button', on, style, ...rest}: Props) {
   return (
     <Pressable
-      role={role}
+      // iOS has no trait for a tab, and would give it no role at all.
+      role={role === 'tab' && Platform.OS === 'ios' ? 'button' : role}
       aria-label={label}
       aria-checked={role === 'button' || role === 'tab' ? undefined : on}
       aria-selected={role === 'tab' ? on : undefined}

@@ -12,7 +12,7 @@ import {historyOf} from '../rules/history';
 import {insightsOf, newlyInRange} from '../rules/insights';
 import type {Child} from '../rules/records';
 import {dayFrom, formatDay, type Day} from '../utils/day';
-import {useChild, useStore} from './Contexts/FamilyContext';
+import {useChild, useStore, useTroubles} from './Contexts/FamilyContext';
 import {useCatalogue} from './Contexts/ServicesContext';
 import {useAudience} from './Contexts/SuggestionsContext';
 import {useToasts} from './Contexts/ToastContext';
@@ -52,6 +52,7 @@ function Profile({child}: {child: Child}) {
     [past, catalogue, today],
   );
   const ageNote = clampNote(child, today);
+  const damaged = useTroubles().some(({kind}) => kind === 'damaged');
   const childId = child.id;
 
   const leave = () => {
@@ -102,7 +103,7 @@ function Profile({child}: {child: Child}) {
       <DeleteButton
         label="Delete profile"
         question={`Delete ${child.name}?`}
-        consequence="Their profile and all of their history will be removed from this phone."
+        consequence={`Their profile and all of their history will be removed from this phone.${damaged ? ' So will the damaged records, since those could name them.' : ''}`}
         confirmLabel="Delete"
         erase={() => store.deleteChild(childId)}
         onErased={leave}

@@ -1,5 +1,6 @@
 import {useLayoutEffect, type PropsWithChildren} from 'react';
 import {StatusBar, useColorScheme} from 'react-native';
+import {Stack} from '../../components/Layout';
 import {ThemeContext} from '../../components/useTheme';
 import {DARK, LIGHT} from '../../config/theme';
 import {useThemeChoice} from './FamilyContext';
@@ -10,15 +11,18 @@ export function ThemeProvider({children}: PropsWithChildren) {
   const choice = useThemeChoice();
   const system = useColorScheme();
   const dark = (choice === 'system' ? system : choice) === 'dark';
+  const theme = dark ? DARK : LIGHT;
 
   useLayoutEffect(() => {
     applyTheme(choice);
   }, [applyTheme, choice]);
 
   return (
-    <ThemeContext value={dark ? DARK : LIGHT}>
+    <ThemeContext value={theme}>
       <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
-      {children}
+      <Stack fill style={{backgroundColor: theme.page}}>
+        {children}
+      </Stack>
     </ThemeContext>
   );
 }

@@ -1,4 +1,11 @@
-import {useEffect, useMemo, useState, type PropsWithChildren} from 'react';
+import {
+  useEffect,
+  useMemo,
+  useState,
+  type Dispatch,
+  type PropsWithChildren,
+  type SetStateAction,
+} from 'react';
 import type {Action} from '../../components/Button';
 import {Celebration, CELEBRATION_MS} from '../../components/Celebration';
 import {Toast} from '../../components/Toast';
@@ -11,7 +18,7 @@ const DECIDE_MS = 10_000;
 type Message = {message: string; action?: Action};
 
 function createToasts(
-  show: (message: Message | null) => void,
+  show: Dispatch<SetStateAction<Message | null>>,
   startCelebrating: () => void,
 ) {
   /** An Undo that fails is offered again, so that nothing is lost. */
@@ -33,7 +40,12 @@ function createToasts(
     /** Tells the parent if the write fails, and resolves with whether it worked. */
     attempt: (write: Promise<void>) =>
       write.then(
-        () => true,
+        () => {
+          show(toast =>
+            toast?.message === SAVE_FAILED && !toast.action ? null : toast,
+          );
+          return true;
+        },
         () => {
           show({message: SAVE_FAILED});
           return false;

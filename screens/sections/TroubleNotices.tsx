@@ -29,7 +29,7 @@ const WORDING: Record<
   unreadable: {
     title: "Some records didn't open",
     explain: what =>
-      `We couldn't open your ${what} just now. Nothing has been erased, but changes there can't be saved for the moment. You can still find and play activities.`,
+      `We couldn't open your ${what} just now. What is saved there is being kept safe, but new changes have to wait. You can still find and play activities.`,
   },
   damaged: {
     title: 'Some records are damaged',

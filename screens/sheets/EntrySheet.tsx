@@ -98,6 +98,12 @@ export function EntrySheet({
     return !typed;
   };
 
+  // The dialog goes first: iOS can't dismiss two modals in one moment.
+  const discard = () => {
+    setAskingToDiscard(false);
+    sheet.current?.hide();
+  };
+
   const footer = (
     <>
       <Problem>{failure}</Problem>
@@ -143,7 +149,7 @@ export function EntrySheet({
       <DayField day={draft.day} onChange={day => change({day})} />
       {askingToDiscard && (
         <DiscardDialog
-          onDiscard={() => onClosed(false)}
+          onDiscard={discard}
           onKeep={() => setAskingToDiscard(false)}
         />
       )}
