@@ -26,7 +26,7 @@ supplies:
   - materialId: pencil
     label: A pencil, carried by you between stops
 hazards: [W-sun, W-nature, W-road]
-safetyNote: Keep hands out of holes, and off droppings and feathers. Stay on paths and check for ticks at home.
+safetyNote: Keep hands out of holes, and off droppings and feathers. Stay on paths, away from open water, and check for ticks at home.
 steps:
   - Pack a drink and head for the woods or a big park. Plan a short loop with three long stops.
   - Stop first at soft ground beside the path. Have your child make a print of their own, then search for other feet.

@@ -24,7 +24,7 @@ supplies:
   - materialId: crayons
     label: A crayon
 hazards: [W-sun, W-nature]
-safetyNote: Leave nests, feathers and any sick or dead bird untouched.
+safetyNote: Keep to one park or yard, away from traffic and open water. Leave nests, feathers and any sick or dead bird untouched.
 steps:
   - Draw five quick doodles in the notebook, for flying, eating, singing, walking and cleaning feathers.
   - Let your child pick a lookout near bushes or a lawn. Sit there together for three minutes, speaking only in whispers.

@@ -22,7 +22,7 @@ supplies:
   - materialId: bubble-mix
     label: A bottle of bubble mix with its wand
 hazards: [W-sun]
-safetyNote: Hold the bottle, cap and wand yourself. Soapy ground gets slippery, so play on grass if you can.
+safetyNote: Hold the bottle, cap and wand yourself. Soapy paving is slippery, so play on grass, far from traffic and water.
 steps:
   - Kneel beside your child with the breeze behind you both. Blow a cloud of bubbles away from their face and watch them go.
   - Catch one on the wet wand and hold it at tummy height. Look at its colors until a finger pops it.

@@ -22,11 +22,11 @@ supplies: []
 hazards: [W-sun, W-nature]
 safetyNote: Look without touching. Where snakes, scorpions, fire ants or venomous spiders live, lift nothing and watch from the path.
 steps:
-  - Choose a shady edge, like the foot of a hedge. Squat together and stare until something moves.
+  - Choose a shady edge, like the foot of a hedge, far from traffic. Squat together and stare until something moves.
   - Let your child pick a small log or rock. Tip it yourself, far edge first, so anything under it runs away from you.
   - Watch one creature for as long as you can. Check its legs, its feelers and how it gets along.
   - Lower the roof gently, then try bark cracks and long grass. Let your child invent a name for each find.
-  - Vote for the bug of the day, and walk home the way it moves.
+  - Vote for the bug of the day, and take turns copying how it moves.
 say:
   - That one rolled into a ball!
   - Where would you hide if you were tiny?

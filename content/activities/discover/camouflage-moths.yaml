@@ -24,10 +24,11 @@ supplies:
   - materialId: soil
     label: A patch of bare dirt, damp if possible
 hazards: [W-sun]
+safetyNote: Play far from traffic and water, on ground that is free of animal mess.
 steps:
   - Tear the paper into six rough triangles, your moths. Lay one on the ground and ask your child if a bird would see it.
   - Keep that one white. Have them rub the others with dirt, or scrub them on the grass for green streaks.
-  - Turn your back while they land all six within five steps of you. Moths must sit in the open, with nothing on top.
+  - Look up and keep chatting while they land all six within five steps. Moths must sit in the open, with nothing on top.
   - Flap around as the bird for a count of fifteen, snatching any you spot. Let your child show off the survivors.
   - Improve the disguises of the ones that got caught, then trade jobs.
   - Collect every moth before you leave, and name the champion hider.

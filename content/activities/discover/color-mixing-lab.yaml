@@ -24,7 +24,7 @@ supplies:
   - materialId: water
     label: About 1 cup (240 ml) of water
   - materialId: muffin-tin
-    label: A pale or shiny muffin tin, or 6 clear cups
+    label: A pale or shiny muffin tin, or 6 clear plastic cups
     alternatives: [plastic-cups]
   - materialId: spoons
     label: 3 teaspoons

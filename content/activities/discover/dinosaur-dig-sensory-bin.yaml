@@ -20,7 +20,7 @@ benefits:
   - Short, light brush strokes take a steady wrist.
 supplies:
   - materialId: sand
-    label: About 4 liters (1 gallon) of play sand
+    label: About 4 liters (1 gallon) of slightly damp play sand
   - materialId: toy-animals
     label: 4 hand-sized plastic dinosaurs or animals
   - materialId: food-containers
@@ -29,6 +29,7 @@ supplies:
   - materialId: paintbrush
     label: A dry, chunky paintbrush
 hazards: [W-sun]
+safetyNote: Play out of the wind, and have your child brush away from their face.
 steps:
   - Lay the dinosaurs in the tub and cover them with sand. Leave the tip of one tail showing.
   - Sweep around the tail twice, then give your seated child the brush. Let them uncover the rest.

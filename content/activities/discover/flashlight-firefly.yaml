@@ -22,7 +22,7 @@ supplies:
   - materialId: flashlight
     label: A flashlight
 hazards: []
-safetyNote: Keep the beam out of eyes, and leave enough light on to see the floor.
+safetyNote: Hold the flashlight yourself, with the beam out of eyes. Leave enough light to see the floor, and stay awake.
 steps:
   - Dim the room and lie on the floor beside your child. Shine a small spot just in front of them.
   - Jiggle the spot until they pat it. Point out the firefly, now sitting on their hand.

@@ -32,7 +32,7 @@ steps:
   - Show how to bend up the sides and pinch the corners. Let them shape the first boat any way they like.
   - Launch it and count in spoon passengers together until it goes under. If it holds them all, add rain by the handful.
   - Talk about where the water came in. Build the next boat wider, or with taller sides, and try to beat the score.
-  - Send the champion through a storm of hand waves. Gather every spoon and scrap of foil before you drain the bath.
+  - Send the champion through a storm of hand waves. Gather every spoon and scrap of foil before your child gets out.
 say:
   - It's sitting lower with every passenger.
   - What would you change on the next one?

@@ -36,7 +36,7 @@ steps:
   - Let your child name the cup, and give it eyes and a mouth if you have stickers.
   - Have them wet the paper towels and scrunch them in, almost to the rim. Pat the top flat.
   - Tip the seeds into their palm to sprinkle in one layer. Press them down with a fingertip.
-  - Choose a bright spot together. Add a small splash each morning, so the paper stays damp.
+  - Choose a bright spot that your child can see from the floor. Add a small splash each morning, so the paper stays damp.
   - Wait until the hair is as long as a finger, then let your child pinch it into a style.
 say:
   - There's a tiny plant asleep in each one.

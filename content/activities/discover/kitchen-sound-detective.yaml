@@ -24,7 +24,7 @@ steps:
   - Seat your detective on the floor at the edge of the kitchen, facing away from you.
   - Announce clue number one, then do your next job a bit loudly. Open the fridge, shake a package or stir.
   - Repeat the sound until they guess. Allow a quick look after three tries.
-  - Slip in a trick now and then, like a cluck or a tap dance.
+  - Slip in a trick now and then, like a cluck or a meow.
   - Ask them to sniff the air and name the meal. Declare the case solved, however close they get.
 say:
   - Here comes a very sneaky one.

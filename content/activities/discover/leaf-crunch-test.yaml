@@ -25,7 +25,7 @@ hazards: [W-sun]
 steps:
   - Crouch under a tree and call for quiet. Slowly crush a curly brown leaf in your fist.
   - Give your child a soft, fresh one to squeeze. Look puzzled at the silence, and offer a dry one.
-  - Let them pick more to test. Shout "crunch" for the loud ones and whisper "floppy" for the rest.
+  - Let them choose more from your pile to test. Shout "crunch" for the loud ones and whisper "floppy" for the rest.
   - Rub the crunchy ones into crumbs, down by your knees. Sprinkle them around the trunk as the tree's dinner.
 say:
   - That was the loudest yet!

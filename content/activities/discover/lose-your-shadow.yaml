@@ -27,7 +27,7 @@ steps:
   - Run away from it together, then look down. Act shocked that it came along.
   - Try kicking it off one foot, sneaking away on tiptoe, and crouching to make it tiny.
   - Stand so your big shadow swallows theirs. Step aside and let it pop out again.
-  - Race to the shade of a tree or wall and cheer, because it has gone at last.
+  - Creep into the shade of a tree or wall and cheer, because it has gone at last.
 say:
   - It's still following you!
   - Where did it go?

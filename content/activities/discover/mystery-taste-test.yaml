@@ -25,7 +25,7 @@ supplies:
     label: A spoon for each taster
 hazards: []
 steps:
-  - Prepare six tiny pieces of each fruit. Show your child all three kinds, and promise there will be no tricks.
+  - Show your child all three fruits, and promise there will be no tricks. Mash a few spoonfuls of each.
   - Have them sit and close their eyes. Put a loaded spoon in their hand, to smell first and then taste.
   - Wait until they swallow before asking for the name. Carry on until each fruit has had a turn.
   - Close your own eyes once their mouth is empty, and let them serve you. Give your verdict like a very grand chef.
@@ -34,6 +34,6 @@ say:
   - Mine is slippery and a little sour.
   - What gave it away?
 easier: Use two fruits, and let them open their eyes and point to the one they tasted.
-harder: Mash the fruits so they feel alike, and taste with noses pinched.
+harder: Lick a little with your noses pinched, then let go and notice the flavor arrive.
 olderChild: null
 keywords: [blind taste test, five senses, snack time, food, tasting]

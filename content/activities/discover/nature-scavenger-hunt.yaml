@@ -20,7 +20,7 @@ benefits:
   - Open clues let your child decide what fits and why.
 supplies: []
 hazards: [W-sun, W-nature]
-safetyNote: Agree that hunters stay where they can see you. Point to finds and leave them in place.
+safetyNote: Agree that hunters stay in your sight, far from traffic and open water. Point to finds and leave them in place.
 steps:
   - Sit somewhere with a clear view and call it base. Tell your child that each find earns one raised finger.
   - Send them to find something yellow, then dash back and tell you about it. Follow with rough, round, fuzzy and wet.

@@ -33,7 +33,7 @@ steps:
   - Let them drip in the coloring. Watch from the side as each drop sinks through the oil, waits, and bursts.
   - Screw the lid on hard yourself. Have them rock the bottle sideways for waves, then turn it upside down.
   - Dare them to shake until it is all one color. Stand it up and give the layers a few minutes to creep back.
-  - Give it one last slow wave, then keep it out of reach for another day.
+  - Give it one last slow wave. Throw it away sealed, so nobody takes it for a drink.
 say:
   - The oil sneaked back to the top!
   - I see tiny blobs joining into big ones.

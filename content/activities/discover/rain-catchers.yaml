@@ -34,7 +34,7 @@ steps:
   - Dress for wet weather and go out in steady, mild rain. Hold out your palms together until a drop lands.
   - Turn the pan upside down near your child's ear and listen. Swap to the bowl and hear the change.
   - Flip both over and catch drops. Hunt for fat drips falling from a railing or a bush.
-  - Let your child slap the catch and dump it on your feet. Head in for a rub with the towel.
+  - Let your child slap the catch and dump it on your feet. Take the pan and bowl inside so they can't refill, and towel off.
 say:
   - Ping, ping, ping!
   - Wet nose!

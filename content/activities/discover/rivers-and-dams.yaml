@@ -24,7 +24,7 @@ supplies:
     label: A patch of bare soil or damp sand where digging is allowed
     alternatives: [sand]
   - materialId: water
-    label: About 8 liters (2 gallons) of water, fetched a little at a time
+    label: About 8 liters (2 gallons) of water, in bottles filled before you start
   - materialId: spoons
     label: A big, old spoon for each digger
 hazards: [W-sun]

@@ -24,7 +24,7 @@ supplies:
   - materialId: cushions
     label: 2 cushions
   - materialId: toy-vehicles
-    label: 2 or 3 chunky toy cars, or a large ball
+    label: 2 or 3 chunky toddler cars with wheels that can't come off, or a large ball
     alternatives: [soft-ball]
   - materialId: socks
     label: An adult sock
@@ -39,6 +39,6 @@ say:
   - Let go. Zoom!
   - Sock is stuck!
 easier: Hold a toy at the top so that one pat sends it off.
-harder: Let them pick three more things to test, and guess which ones will go.
+harder: Hand over three more big things to test, and have them guess which ones will go.
 olderChild: Make a tunnel with your legs at the bottom, and send each toy back to the little one.
 keywords: [ramps, car ramp, slopes, trucks, science, independent play]

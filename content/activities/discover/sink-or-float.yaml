@@ -36,7 +36,7 @@ steps:
   - Point up for float or down for sink, and let them point too. Have them drop it in.
   - Test the wooden spoon, the bowl and any toys the same way. Guess wrong yourself now and then, and be amazed.
   - Challenge them to sink the floating bowl. They can load it with metal spoons, then handfuls of water.
-  - Collect all the floaters first, then feel along the bottom for the sinkers.
+  - Let them hand you the floaters. Fish out every sinker yourself before your child gets out.
 say:
   - Will it stay up or go down?
   - Plop! Straight to the bottom.

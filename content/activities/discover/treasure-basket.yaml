@@ -23,7 +23,7 @@ supplies:
     label: A big plastic bowl, as the basket
     alternatives: [colander]
   - materialId: pots
-    label: A small, light, all-metal pan lid with a smooth rim
+    label: A small, light, all-metal pan lid with a smooth rim and no screw-on knob
   - materialId: washcloth
     label: A dry washcloth
   - materialId: socks
@@ -42,6 +42,6 @@ say:
   - Ooh, cold lid.
   - Soft and squishy.
 easier: Offer just two things that feel very different.
-harder: Ask them to find you something cold, then something squishy.
+harder: Ask them to hold up something cold, then something squishy.
 olderChild: Be the treasure expert, and show the little one the funniest noise each thing can make.
 keywords: [heuristic play, sensory, independent play, discovery basket, baby]

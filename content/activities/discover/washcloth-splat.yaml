@@ -20,14 +20,14 @@ benefits:
   - Your child feels the cloth grow heavy and hears it land louder.
 supplies:
   - materialId: washcloth
-    label: 2 washcloths
+    label: 2 washcloths or adult socks
     alternatives: [socks]
   - materialId: water
-    label: About 1 liter (1 quart) of water, for you to pour
+    label: About 1 liter (1 quart) of water, in a bottle for you to pour
 hazards: [W-sun]
 safetyNote: Use a patio or park path away from cars. Check that it is cool and clear of grit and stones.
 steps:
-  - Sit together on dry, paved ground. Drop a dry cloth and listen to nothing much.
+  - Sit together on dry paving that no car can reach. Drop a dry cloth and listen to nothing much.
   - Soak the other cloth and hand it over, dripping. Wait for your child to drop or fling it.
   - Peel it up together and pat the dark shape underneath. Wet it again and pick a fresh spot.
   - Wring out the last drips over their toes. Go back to the first mark and see how it has faded.

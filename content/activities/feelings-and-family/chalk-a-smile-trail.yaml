@@ -24,7 +24,7 @@ supplies:
 hazards: [W-sun]
 safetyNote: Choose a park path where chalk is allowed and nobody drives or bikes. Stay together when people pass.
 steps:
-  - Ask your child what might cheer up someone having a gloomy day. Pick three spots, ten steps apart, on a path people use.
+  - Ask your child what might cheer up someone having a gloomy day. Pick three spots, ten steps apart, on a park path.
   - Draw a giant crown at the first, with a place to stand. Let them color it while you write "You rule!"
   - Make wings at the second and a swirly dance floor at the third. Invite them to invent a fourth.
   - Link the stops by tracing around their feet, then test the whole trail yourselves.

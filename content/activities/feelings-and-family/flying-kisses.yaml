@@ -20,6 +20,7 @@ benefits:
   - Feeling close to you makes it easier to wait to be held.
 supplies: []
 hazards: [W-car, W-kitchen]
+safetyNote: In the kitchen, buckle your child into a high chair first, so your voice does not draw them underfoot.
 steps:
   - Call your child's name and make a loud kissing noise. Buzz like a small bee as the kiss flies over.
   - Stop buzzing, pause, and land it with a pop. Tell them it is on their nose, tummy or toes.

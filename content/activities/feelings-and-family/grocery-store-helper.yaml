@@ -28,7 +28,7 @@ hazards: [W-road]
 safetyNote: Buckle your child into the cart seat, or keep them right beside you. Choose big, light, unbreakable groceries for them to hold.
 steps:
   - Draw three groceries your child knows well, from different parts of the store. Let them add color and carry the list there.
-  - Point to a picture when that item is near, and look lost. Let them spot it and put it in the cart.
+  - Point to a picture when that item is near, and look lost. Pass it over once they spot it, so they need not lean.
   - Tear a notch beside each picture they find. In between, offer real choices, like the red one or the green one.
   - Have them hand over their three things at the checkout, and thank the cashier together.
   - Let them carry each one to its place at home. Tell the family who did the shopping.

@@ -23,17 +23,19 @@ supplies:
   - materialId: blanket
     label: A blanket or other big cloth to sit on
     alternatives: [towel, bed-sheet]
-  - materialId: soft-fruit
-    label: A banana each, or other soft fruit you can break up by hand
+  - materialId: yogurt
+    label: A small, cold yogurt each, dairy or dairy-free
+  - materialId: spoons
+    label: A spoon each
   - materialId: paper-bag
     label: A paper bag, to carry it in
-hazards: [W-sun]
-safetyNote: Carry your child or hold hands on the way. Settle well away from traffic and water, and check the grass for litter.
+hazards: [W-road, W-sun, W-eat]
+safetyNote: Settle well away from traffic and water, and check the grass for litter.
 steps:
-  - Hold the paper bag open and let your child drop the fruit in. Travel to a shady patch of grass.
+  - Hold the paper bag open and let your child drop the yogurts in. Travel to a shady patch of grass close by.
   - Billow your cloth up high and let it settle. Have your child pat down every bump.
-  - Sit, unpack together, and break the fruit into tiny bits. Hold out your hand to be served, and say "cheers" with each piece.
-  - Lounge and explore for half an hour. Pack up together, and give the cloth a mighty shake before heading home.
+  - Sit and hold out your hand to be served. Put the lids away, then clink spoons and say "cheers" before you eat.
+  - Collect the spoons, then explore for half an hour. Pack up together, and give the cloth a mighty shake before heading home.
 say:
   - In it goes.
   - For me? Thank you!

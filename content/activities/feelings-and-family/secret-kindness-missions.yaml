@@ -20,7 +20,7 @@ benefits:
   - Watching your delight shows how a small act can lift a mood.
 supplies: []
 hazards: [W-kitchen]
-safetyNote: Agents keep both feet on the floor and touch nothing sharp or heavy.
+safetyNote: Agents stay in your view with both feet on the floor. They touch nothing sharp or heavy, and no cleaning products.
 steps:
   - Give your child an agent name in a low voice. Agree on a signal for mission complete, like two coughs.
   - Whisper a job within your view, such as straightening the things by the door. Get very busy with your own work.

@@ -28,7 +28,7 @@ supplies:
 hazards: [W-kitchen]
 safetyNote: Use a cloth with no cleaner on it, because it will get sucked.
 steps:
-  - Seat your child in view with the tray. Wipe it twice, saying "squeak, squeak," and leave the cloth there.
+  - Seat your child on the floor or buckled in a high chair. Wipe the tray twice, saying "squeak, squeak," and leave the cloth there.
   - Go back to your work, and squeak whenever you see their cloth move. Match their speed, and stop when they do.
   - Deliver a bowl as the next job. Give it a deeper squeak, and the second bowl a tiny one.
   - Collect the clean things and shade your eyes from the shine.

@@ -20,7 +20,7 @@ benefits:
   - Your child learns that plants drink from the ground, through their roots.
 supplies:
   - materialId: water
-    label: About 2 liters (2 quarts) of water, carried by you
+    label: About 2 liters (2 quarts) of water, in a pitcher that you carry
   - materialId: plastic-cups
     label: A small plastic cup
     alternatives: [measuring-cup]

@@ -22,14 +22,14 @@ supplies: []
 hazards: []
 safetyNote: Play on the floor and stay awake. Move a drowsy child to their own sleep space.
 steps:
-  - Lie on your back with your child on your chest, face turned to the side. Rest a hand on them.
+  - Lie back on the floor with your child on your chest, face turned to the side. Rest a hand on them.
   - Breathe in deeply so they rise, and sigh out so they sink. Make five slow waves.
   - Hum one long, low note as the foghorn. Sound it again whenever they pat you.
   - Let the waves get smaller and smaller. Whisper that the boat is home, and slide them ashore for a cuddle.
 say:
   - Up we float.
   - Down we go.
-easier: Sit propped up, with your child's head on your shoulder.
+easier: Sit on the floor against a wall, with your child's head on your shoulder.
 harder: Have them listen for your heartbeat, the boat's engine, and tap along.
 olderChild: Snuggle alongside as the tugboat, and answer each foghorn with a quiet hum of your own.
 keywords: [cuddle, breathing, calm down, tired parent, wind down]

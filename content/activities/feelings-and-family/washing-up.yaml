@@ -37,7 +37,7 @@ steps:
   - Show your child one smear, and rub it off slowly. Give them the cloth and the next dish.
   - Be the inspector on the clean side. Call "ding" for a spotless one, and send the rest back with a comic "yuck."
   - Swap jobs, and miss an obvious spot for them to catch.
-  - Rinse the dishes yourself and empty the tray. Have your child stack them, then mop up with the towel.
+  - Empty the tray first, then rinse the dishes yourself. Have your child stack them, then mop up with the towel.
 say:
   - Next dish, please!
   - I'm going to use this one at dinner.

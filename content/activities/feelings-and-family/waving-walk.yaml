@@ -29,6 +29,6 @@ say:
   - Hello, neighbor!
   - They waved back!
 easier: Wave at your own reflections in a store front, which always answer.
-harder: Try a new style each time, like one finger, both arms or a royal wave.
+harder: Try a new style each time, like one finger, a floppy hand or a royal wave.
 olderChild: Keep count of the waves you and the little one collect, and aim for a family record.
 keywords: [saying hello, shy, neighbors, stroller, social skills]

@@ -35,7 +35,7 @@ steps:
   - Knead together on a floured table for five minutes. Let the dough rest for ten while you both clean up.
   - Divide it into four lumps for them to pat flat. Press each to 3 mm (1/8 inch) yourself, then both wash hands.
   - Seat your child well back. Cook each bread yourself in a dry pan on medium heat, about two minutes a side.
-  - Check for brown spots and no wet middle, and let the breads cool. The baker tears the first one and hands it around.
+  - Check for brown spots and no wet middle. Turn off the heat, push the pan back, and let the breads cool before your child serves.
 say:
   - Push, fold, turn. Push, fold, turn.
   - Who should get the first piece?

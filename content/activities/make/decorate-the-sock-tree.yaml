@@ -20,7 +20,7 @@ benefits:
   - Waiting for the wind becomes a joke you both share.
 supplies:
   - materialId: socks
-    label: 8 short, clean socks
+    label: 8 clean adult ankle socks
     alternatives: [washcloth]
 hazards: []
 safetyNote: Play on the floor, and stop if you feel yourself dozing off.

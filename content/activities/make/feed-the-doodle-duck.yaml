@@ -24,6 +24,7 @@ supplies:
   - materialId: crayons
     label: A chunky non-toxic crayon
 hazards: []
+safetyNote: Move drinks and cutlery out of reach first. Take the crayon back if it heads for a mouth.
 steps:
   - Sit your child on your lap. Draw a small circle on a big one, add a beak, and give a quiet quack.
   - Tap a dot by the beak and make gobbling noises. Pass the crayon over and hold the paper still.

@@ -22,7 +22,7 @@ supplies:
   - materialId: cardboard-tubes
     label: 3 clean cardboard tubes
   - materialId: plastic-cups
-    label: 3 light plastic cups, shorter than the tubes
+    label: 3 light, sturdy plastic cups, shorter than the tubes
 hazards: []
 safetyNote: Swap out any tube that gets chewed or soggy.
 steps:

@@ -30,7 +30,7 @@ supplies:
   - materialId: string
     label: 2 pieces of string each, about 30 cm (12 inches) long
 hazards: [W-sun]
-safetyNote: Run on open grass, with the strings held in the hand and never wrapped around it.
+safetyNote: Run on open grass far from traffic, with the strings held in the hand and never wrapped around it.
 steps:
   - Sit somewhere flat outside. Have your child draw two big eyes near one short edge, then cover the page in U-shaped scales.
   - Curl the two long edges together, picture outside, and tape them into a tube. The end with the eyes is the mouth.

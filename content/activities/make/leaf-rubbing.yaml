@@ -29,6 +29,7 @@ supplies:
     label: A tray to lean on
     optional: true
 hazards: [W-sun]
+safetyNote: Keep the leaf gathering within your sight, far from traffic and open water.
 steps:
   - Have your child collect five different leaves that are not wet or crumbly.
   - Lay one bumpy side up on a smooth bench or tray, and cover it with paper.

@@ -30,7 +30,7 @@ supplies:
 hazards: [W-sun]
 safetyNote: Dig away from animal droppings, cover any cuts, and choose a trunk with no vines on it.
 steps:
-  - Go out after rain and find a tree with rough bark. Have your child squeeze some mud into a ball that holds together.
+  - Go out after rain and find a rough-barked tree far from traffic. Have your child squeeze some mud into a ball that holds together.
   - Tell them to press it onto the trunk at their own chest height, smearing the edges so it grips.
   - Let them poke two eyes, pinch a nose and scrape a mouth.
   - Send them to gather fallen leaves close by, to push in as hair or a beard.

@@ -27,7 +27,7 @@ supplies:
     label: A clean, chunky brush for each painter
     alternatives: [washcloth]
 hazards: [W-sun]
-safetyNote: Choose a spot far from cars, where the ground feels cool. Keep your child seated while they hold the brush.
+safetyNote: Choose a spot that no car can reach, where the ground feels cool. Keep your child seated while they hold the brush.
 steps:
   - Sit together by a dry wall, fence or patch of concrete. Keep the cup of water in your own hand.
   - Dip the brush and paint one fat stripe. Dip it again and pass it to your child.

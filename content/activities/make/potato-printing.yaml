@@ -30,7 +30,7 @@ supplies:
   - materialId: paper
     label: 4 sheets of paper
 hazards: []
-safetyNote: Do all the cutting before your child joins you, and throw the trimmings away.
+safetyNote: Do all the cutting before your child joins you, and throw the trimmings away. Raw potato can choke, so stay within reach.
 steps:
   - Halve the potatoes yourself, and trim one flat face into a triangle. Spread two thin patches of paint on the tray.
   - Show your child how to dip, press and lift. Give them a potato of their own.

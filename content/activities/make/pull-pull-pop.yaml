@@ -20,9 +20,9 @@ benefits:
   - Getting a floppy sock back through the hole takes some figuring out.
 supplies:
   - materialId: small-boxes
-    label: An empty tissue box, or any small box with a fist-sized hole
+    label: An empty tissue box, or a sturdy box with a fist-sized hole and no flaps
   - materialId: socks
-    label: A dozen short, clean socks or dry washcloths
+    label: A dozen clean adult ankle socks or dry washcloths
     alternatives: [washcloth]
 hazards: [W-kitchen]
 safetyNote: Take the box away if your child starts chewing it.

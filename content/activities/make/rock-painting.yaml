@@ -31,6 +31,7 @@ supplies:
     label: A few sheets of newspaper
     alternatives: [paper]
 hazards: [W-sun]
+safetyNote: Keep the stone hunt within your sight, far from traffic and open water.
 steps:
   - Let your child hunt for four dry stones where collecting is allowed. Rub off the dirt with crumpled newspaper.
   - Set them on a clean sheet. Have your child paint the top of each in one thin, solid color.

@@ -24,7 +24,7 @@ supplies:
 hazards: [W-sun]
 safetyNote: Draw on a patio or playground, well away from cars and cyclists. Check with your hand that the ground is cool.
 steps:
-  - Find a smooth, clean patch of concrete. Have your child lie on it like a starfish, in the shade.
+  - Find a smooth, clean patch of concrete that no car can reach. Have your child lie on it like a starfish, in the shade.
   - Draw quickly all the way around them. Help them up to meet their twin.
   - Add two eyes, then hand over the chalk for hair, a smile and a colorful outfit.
   - Draw something amazing to finish the look, such as wings or a dinosaur tail.

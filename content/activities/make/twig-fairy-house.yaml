@@ -30,7 +30,7 @@ supplies:
 hazards: [W-sun]
 safetyNote: Carry twigs low and at a walk, and keep hands out of holes.
 steps:
-  - Find a nook between tree roots. Ask who might live there, such as a fairy, an elf or a beetle.
+  - Find a nook between tree roots, far from traffic. Ask who might live there, such as a fairy, an elf or a beetle.
   - Have your child gather a builder's pile of twigs and leaves.
   - Show how to push one twig's end into the ground and lean it on the trunk. Let them add a close row.
   - Have them layer leaves over the slope from the bottom up, keeping one side open as a door.

@@ -22,7 +22,7 @@ supplies:
   - materialId: soft-ball
     label: A large, light ball
 hazards: [W-sun, W-nature]
-safetyNote: Pick a slope that ends in flat, open grass, well away from traffic.
+safetyNote: Pick a slope that ends in flat, open grass, well away from traffic and water.
 steps:
   - Find a gentle slope with short grass. Kneel at the bottom with your child in front of you, facing uphill.
   - Roll the ball about three steps up. Open your arms around theirs and trap it together when it returns.

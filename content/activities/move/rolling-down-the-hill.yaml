@@ -20,7 +20,7 @@ benefits:
   - Dashing uphill for another ride builds strong legs.
 supplies: []
 hazards: [W-sun]
-safetyNote: Use a short, gentle slope with open grass below, one roller at a time. Check skin for ticks later.
+safetyNote: Use a short, gentle slope with open grass below, far from traffic and water. Roll one at a time, and check for ticks later.
 steps:
   - Walk the slope first, looking for anything hard, sharp or smelly. Wait at the bottom.
   - Have your child lie across the slope, halfway up, with legs straight and arms above their head.

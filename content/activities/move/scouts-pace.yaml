@@ -22,7 +22,7 @@ supplies: []
 hazards: [W-sun, W-road]
 safetyNote: Run only inside the park, clear of bike paths, and bring a drink.
 steps:
-  - Stroll to a park. Pick four lookout posts around its edge, such as big trees, a few minutes apart.
+  - Stroll to a park. Pick four lookout posts well inside it, such as big trees, a few minutes apart.
   - Whisper a message for the first post, such as "Three purple goats need new pajamas."
   - Set off together, jogging for ten slow counts and walking for ten. Let your child call the changes.
   - Salute at the post and have them report the message to it. Rest while they make up its reply.

@@ -23,7 +23,7 @@ supplies:
   - materialId: soft-ball
     label: A large ball that rolls well on grass
 hazards: [W-sun, W-road]
-safetyNote: Carry the ball yourself until you are deep inside the park.
+safetyNote: Carry the ball yourself until you are deep inside the park, far from traffic and open water.
 steps:
   - Go to a big grassy park. Set the ball down in the middle and announce that it will choose the way today.
   - Have your child kick it in any direction, and run after it together.

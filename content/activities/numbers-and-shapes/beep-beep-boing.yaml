@@ -20,6 +20,7 @@ benefits:
   - Laughing at a wrong ending shows they remember the right one.
 supplies: []
 hazards: [W-car, W-kitchen]
+safetyNote: In the kitchen, buckle a toddler into a high chair first, so your voice does not draw them underfoot.
 steps:
   - Say "beep, beep, boing" five times at a steady pace. Make the boing long and wobbly.
   - Stop after the two beeps on the sixth time. Boing as soon as your child makes any sound.

@@ -25,6 +25,7 @@ supplies:
     label: A plastic cup
     alternatives: [plastic-bowls]
 hazards: [W-sun]
+safetyNote: Look through the sand first for anything sharp, small or left by an animal.
 steps:
   - Pack the cup with damp sand together and turn out five pies in a row.
   - Count them proudly. Cover one eye and say you hope no giant squashes one.

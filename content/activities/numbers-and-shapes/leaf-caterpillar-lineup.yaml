@@ -22,6 +22,7 @@ supplies:
   - materialId: leaves
     label: About 10 fallen leaves from trees you know
 hazards: [W-sun]
+safetyNote: Stay under one or two trees, far from traffic and open water.
 steps:
   - Pick a spot out of the wind. Ask your child to bring one huge leaf and one tiny leaf.
   - Lay them down as a head and a tail. Say this caterpillar is hungry for a middle.

@@ -20,7 +20,7 @@ benefits:
   - Rebuilding the nest is a first try at putting things in order.
 supplies:
   - materialId: plastic-cups
-    label: 3 or 4 plastic cups of different sizes
+    label: 3 or 4 sturdy plastic cups of different sizes
     alternatives: [plastic-bowls, food-containers]
 hazards: [W-size, W-kitchen]
 steps:

@@ -25,7 +25,7 @@ supplies:
     label: 2 plastic cups
 hazards: []
 steps:
-  - Stand one dry cup on a flat edge of the tub, where your child can reach it sitting down.
+  - Stand one dry cup on a flat edge of the tub, on the wall side. Your child should reach it sitting down.
   - Have them scoop with the other cup and pour until the first is half full.
   - Take turns adding a little more, counting each turn. Drips from a fingertip count.
   - Look from the side when it seems full, and find the little dome on top.

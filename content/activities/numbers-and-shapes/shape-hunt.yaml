@@ -21,7 +21,7 @@ benefits:
 supplies: []
 hazards: [W-kitchen]
 steps:
-  - Seat your child with a good view. Have them peek through a frame of fingers and say "click."
+  - Seat your child somewhere low with a good view. Have them peek through a frame of fingers and say "click."
   - Order three snapshots of circles. Name one to start them off, like a plate or a clock.
   - Ask what they caught after each click, and count the snapshots together.
   - Order three rectangles next, then one rare triangle.

@@ -21,7 +21,7 @@ benefits:
 supplies: []
 hazards: [W-kitchen]
 steps:
-  - Seat your child where they can see the room, and welcome the inspector.
+  - Seat your child somewhere low with a view of the room, and welcome the inspector.
   - Announce a wrong fact with pride, such as "this table has three legs."
   - Wait while they point, count and report the true number.
   - Pay a fine of their choice, like one fish face for each leg.

@@ -21,7 +21,7 @@ benefits:
 supplies: []
 hazards: [W-car, W-kitchen]
 steps:
-  - Settle your child in view, in a high chair if you are cooking. Sing "cuck-oo," high and then low, and wait five seconds.
+  - Settle your child in view, buckled in a high chair if you are cooking. Sing "cuck-oo," high and then low, and wait five seconds.
   - Greet any sound from your child with a happy trill and sing "There you are!"
   - Take your chick flying. Slide an "ooo" up as high as you can, then swoop down with "wheee."
   - Fly a few more loops, waiting for an echo after each. Land in the nest with one tiny "cuckoo."

@@ -27,6 +27,7 @@ supplies:
     label: A big spoon for a shovel
     alternatives: [plastic-cups]
 hazards: [W-sun]
+safetyNote: Look through the sand first for anything sharp, small or left by an animal.
 steps:
   - Smooth a road in the sand as long as your leg. Park a truck at one end and dump a heap across the middle.
   - Talk into your fist like a radio. Report the landslide and call for your child's digger.

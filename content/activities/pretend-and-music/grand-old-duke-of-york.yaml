@@ -20,6 +20,7 @@ benefits:
   - Acting out each line makes the words of a song easy to learn.
 supplies: []
 hazards: [W-space]
+safetyNote: Hold a rider in both arms and move smoothly, so their head stays steady. Marchers go up and down by themselves.
 steps:
   - March in place, beside your child or holding them close. Chant, "Oh, the grand old Duke of York, he had ten thousand men."
   - Grow tall for "He marched them up to the top of the hill." Sink low for "and he marched them down again."

@@ -21,6 +21,7 @@ benefits:
   - Putting three odd gifts to use calls for an original plan.
 supplies: []
 hazards: [W-sun, W-road]
+safetyNote: Gallop only inside the park, between landmarks far from traffic and open water.
 steps:
   - Tell your child on the way that a dragon's roaring keeps the kingdom awake. At the park, pick three far-apart landmarks and a cave.
   - Gallop to the first and become a troll. Demand three laps of your bridge, and pay with an invisible hat that fits anyone.

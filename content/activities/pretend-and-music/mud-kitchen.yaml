@@ -39,7 +39,7 @@ steps:
   - Let your child dig, stir and squish. Torn leaves and grass make fine spices.
   - Show how to pat the mix down and flip it out. If it slumps, call it pudding.
   - Pass on more orders as they work, such as snail cookies or beetle stew.
-  - Sing to Worm when the feast is laid out, and go in to scrub hands.
+  - Sing to Worm, who is the only one allowed a bite, and go in to scrub hands.
 say:
   - What is the secret ingredient?
   - Extra lumpy. Worm will be thrilled!

@@ -2,7 +2,7 @@ id: mulberry-bush-kitchen-song
 title: Mulberry Bush Kitchen Song
 emoji: 🥄
 summary: Sing each thing you do while your child cooks an invisible dinner too.
-description: The old mulberry bush song fits any job at all. You sing what your hands are doing, and your child mimes along from their seat. Then they choose a verse for you.
+description: The old mulberry bush song fits any job at all. You sing what your hands are doing, and your child mimes along from their spot. Then they choose a verse for you.
 ageMin: 2
 ageMax: 4
 durationMin: 5
@@ -21,7 +21,7 @@ benefits:
 supplies: []
 hazards: [W-kitchen]
 steps:
-  - Seat your child in view. Sing or chant, "Here we go round the mulberry bush, the mulberry bush, the mulberry bush."
+  - Seat your child on the floor, in view. Sing or chant, "Here we go round the mulberry bush, the mulberry bush, the mulberry bush."
   - Add your job while they mime it. Try "This is the way we stir the soup, stir the soup, stir the soup."
   - End each verse with "before we eat our dinner," and two claps from your child.
   - Make new verses as you scrub, sprinkle and mash. Sing any job they suggest, even tickling the noodles.

@@ -22,7 +22,7 @@ supplies:
   - materialId: shoes
     label: Your child's noisiest shoes that fit and grip well
 hazards: [W-space]
-safetyNote: Choose a dry, level spot with no loose rugs.
+safetyNote: Choose a dry, level spot with no loose rugs. Outside, pick one that no car can reach.
 steps:
   - Help your child into their shoes. Pick a patch of hard floor or paving as the stage, and announce the star.
   - Show a toe tap, a heel knock and a flat stomp, and let them try each one.

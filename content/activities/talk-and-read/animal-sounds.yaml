@@ -20,6 +20,7 @@ benefits:
   - The gap you leave shows your child when it is their turn.
 supplies: []
 hazards: [W-car, W-kitchen]
+safetyNote: In the kitchen, buckle your child into a high chair first, so your voice does not draw them underfoot.
 steps:
   - Call out, "Hello, cow! The cow says moooo." Do it twice, with the same tune.
   - Say "The cow says..." and count to five in your head. Cheer any sound your child makes, then moo back.

@@ -20,6 +20,7 @@ benefits:
   - Hearing their own sounds echoed encourages your child to try more.
 supplies: []
 hazards: [W-car, W-kitchen]
+safetyNote: In the kitchen, buckle your child into a high chair first, so your voice does not draw them underfoot.
 steps:
   - Say, "Tell me everything." Then stay quiet until your child makes any sound at all.
   - Repeat that sound exactly, as an astonished question. Add "Really?" and wait again.

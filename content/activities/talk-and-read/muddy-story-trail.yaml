@@ -29,6 +29,7 @@ supplies:
   - materialId: water
     label: 2 cups of water
 hazards: [W-sun]
+safetyNote: Check the soil for animal mess first, and pick out anything small and hard.
 steps:
   - Heap the leaves into a forest. One step away, stir half the water into the soil for a swamp.
   - Hand your child the animal and explain that it is lost. Push through the forest, chanting "rustle, rustle."

@@ -20,6 +20,7 @@ benefits:
   - Whooshes and creaks try out many sounds used in speech.
 supplies: []
 hazards: [W-car, W-kitchen]
+safetyNote: In the kitchen, buckle a toddler into a high chair first, so your voice does not draw them underfoot.
 steps:
   - Start with, "A little dinosaur woke up and roared." Roar once, then invite your child to do it.
   - Send the dinosaur out walking, and pause for each noise. The wind blows, the rain patters and a cow says hello.

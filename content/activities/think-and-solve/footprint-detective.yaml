@@ -34,7 +34,7 @@ steps:
   - Line up all five suspects and show your child the trail. Ask who looks guilty.
   - Have them dip each suspect and make its tracks on a sheet of its own.
   - Lay the sheets by the trail and compare size, shape and spacing. Send the innocent home until only one is left.
-  - Sentence the whole gang to a scrub. Then shut your eyes while your child sets a case for you.
+  - Sentence the whole gang to a good wipe. Then shut your eyes while your child sets a case for you.
 say:
   - These marks are much too wide.
   - How can you tell, detective?

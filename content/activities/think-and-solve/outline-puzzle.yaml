@@ -24,8 +24,8 @@ supplies:
   - materialId: pencil
     label: A pencil, for you only
     adultOnly: true
-  - materialId: spoons
-    label: A big spoon and a small spoon
+  - materialId: plastic-cups
+    label: 2 sturdy plastic cups, one wide and one narrow
   - materialId: food-containers
     label: 3 tubs or lids of different shapes
     alternatives: [blocks]
@@ -33,10 +33,10 @@ hazards: [W-kitchen]
 steps:
   - Lay the five things on the paper and draw boldly around each. Put the pencil out of reach.
   - Seat your child with the sheets in front of them, and heap the five things to one side.
-  - Try a spoon on a wrong outline, shake your head and hand it over. Let them find a parking spot for everything.
+  - Try a cup on a wrong outline, shake your head and hand it over. Let them find a parking spot for everything.
   - Come and inspect when no spaces are left. Turn the sheets around for one more try.
 say:
-  - That space is long and thin.
+  - That space is small and round.
   - It fit when you turned it!
 easier: Start with just two outlines that look nothing alike.
 harder: Draw the outlines overlapping, so the shapes have to be picked out of a tangle.

@@ -22,10 +22,11 @@ supplies:
   - materialId: stuffed-animals
     label: A teddy your child knows well
 hazards: [W-hunt]
+safetyNote: Check each spot first for lamp wires, outlets and small lost things.
 steps:
   - Trot the teddy behind the end of the sofa as your child looks on. Leave half of it showing.
   - Come back and call for Teddy. Go along as they crawl or toddle over, and say where it was.
-  - Do the same with a second spot, such as under the table. Switch between the two, showing less of the bear each time.
+  - Do the same with a second spot, such as around a corner. Switch between the two, showing less of the bear each time.
   - Tuck it into one of them while they are looking away. After that big find, it is time for a bear hug.
 say:
   - Teddy, where are you?

@@ -25,6 +25,7 @@ supplies:
     label: 3 large blocks for each squirrel
     alternatives: [toys]
 hazards: [W-sun]
+safetyNote: Look through the sand first for anything sharp, small or left by an animal.
 steps:
   - Hand your child the blocks and explain that this is their food for the winter.
   - Have them bury each in its own shallow hole. Name the place together, such as in the corner or next to my foot.

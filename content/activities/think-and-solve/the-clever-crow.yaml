@@ -22,7 +22,7 @@ supplies:
   - materialId: bath
     label: A shallow bath
   - materialId: plastic-cups
-    label: A tall cup and a smaller one
+    label: 2 plastic cups, one tall and one small
   - materialId: toys
     label: A chunky floating toy that fits loosely in the tall cup
   - materialId: washcloth

@@ -20,9 +20,9 @@ benefits:
   - One hand learns to hold the sock while the other digs.
 supplies:
   - materialId: socks
-    label: 4 roomy ankle socks
+    label: 4 roomy adult ankle socks
   - materialId: toys
-    label: 4 smooth, chunky toys
+    label: 4 light, smooth, chunky toys
     alternatives: [blocks]
 hazards: [W-kitchen]
 steps:

@@ -20,7 +20,7 @@ benefits:
   - Following one cup means ignoring the other.
 supplies:
   - materialId: plastic-cups
-    label: 2 or 3 large cups you cannot see through
+    label: 2 or 3 large, sturdy plastic cups you cannot see through
     alternatives: [plastic-bowls]
   - materialId: toys
     label: A chunky toy that fits underneath

@@ -34,6 +34,6 @@ say:
   - Try another.
   - It fits!
 easier: Offer a single pot and its lid, for taking off and putting on.
-harder: Scatter the lids a few steps away, so they must judge the size before fetching one.
+harder: Ask them to point to the right pot before they try each lid.
 olderChild: Shut your eyes and match the lids by feel, as the little one hands them to you.
 keywords: [pots and pans, matching, kitchen play, independent play, tupperware]
