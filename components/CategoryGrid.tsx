@@ -12,7 +12,7 @@ import {Emoji} from './Emoji';
 import {Grid} from './Layout';
 import {Tap} from './Tap';
 import {Text} from './Text';
-import {useColumns} from './useColumns';
+import {useColumns} from './useRoom';
 
 /** Counts of columns that leave no gap after eight tiles. */
 const EVEN_COLUMNS = [4, 2];

@@ -1,5 +1,5 @@
 import {StyleSheet, View} from 'react-native';
-import {PINNED_TEXT_SCALE, RADIUS, SPACE} from '../config/scales';
+import {RADIUS, SPACE} from '../config/scales';
 import type {Hue} from '../config/theme';
 import {counted} from '../utils/phrases';
 import {Disc} from './Disc';
@@ -58,7 +58,7 @@ export function WeekChart({data}: Props) {
   const small = {
     kind: 'caption',
     centered: true,
-    maxFontSizeMultiplier: PINNED_TEXT_SCALE,
+    maxFontSizeMultiplier: 1.15,
   } as const;
   return (
     <View

@@ -1,7 +1,7 @@
 import type {ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Stack} from './Layout';
-import {useCardColumns} from './useColumns';
+import {useCardColumns} from './useRoom';
 
 /** Two runs of cards: one after the other on a phone, side by side where there is room. */
 export function Columns({

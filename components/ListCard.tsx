@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {RADIUS, SPACE} from '../config/scales';
 import type {Hue} from '../config/theme';
 import type {Action} from './Button';
@@ -7,6 +7,9 @@ import {Disc} from './Disc';
 import {Emoji} from './Emoji';
 import {Tap} from './Tap';
 import {useCardSurface, useTheme} from './useTheme';
+
+/** From this text scale up, the picture gives its room to the words. */
+const LARGE_TEXT = 1.5;
 
 type Props = Action & {
   hue: Hue;
@@ -19,12 +22,15 @@ type Props = Action & {
 
 export function ListCard({hue, emoji, aside, children, ...tap}: Props) {
   const {bright, tint} = useTheme().hues[hue];
+  const {fontScale} = useWindowDimensions();
   return (
     <View style={[styles.card, useCardSurface(), {borderLeftColor: bright}]}>
       <Tap style={styles.main} {...tap}>
-        <Disc size={60} radius={RADIUS.tile} ground={tint}>
-          <Emoji size={30}>{emoji}</Emoji>
-        </Disc>
+        {fontScale < LARGE_TEXT && (
+          <Disc size={60} radius={RADIUS.tile} ground={tint}>
+            <Emoji size={30}>{emoji}</Emoji>
+          </Disc>
+        )}
         <View style={styles.words}>{children}</View>
       </Tap>
       {aside}

@@ -25,7 +25,7 @@ export function SearchField({query, onChange}: Props) {
       <Icon name="search" color={muted} size={18} />
       <Input
         aria-label="Search activities"
-        placeholder="Search activities"
+        placeholder="Search"
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"

@@ -4,7 +4,7 @@ import type {Hue} from '../config/theme';
 import {Emoji} from './Emoji';
 import {Grid, Stack} from './Layout';
 import {Text} from './Text';
-import {useColumns} from './useColumns';
+import {useColumns} from './useRoom';
 import {useTheme} from './useTheme';
 
 type Stat = {hue: Hue; emoji: string; value: number | string; label: string};

@@ -1,5 +1,8 @@
 export const SAVE_FAILED = "Couldn't save, try again";
 
+/** Beside Save, since the answer at fault may be scrolled out of view. */
+export const CHECK_ANSWERS = 'Check the answers above';
+
 export const SETTING_LABELS = {
   indoor: {emoji: '🏠', label: 'Indoor'},
   outdoor: {emoji: '🌳', label: 'Outdoor'},

@@ -3,7 +3,7 @@ import {ChildRow} from '../components/ChildRow';
 import {Header} from '../components/Header';
 import {Grid} from '../components/Layout';
 import {Page, PageBody} from '../components/Page';
-import {useCardColumns} from '../components/useColumns';
+import {useCardColumns} from '../components/useRoom';
 import {yearsOld} from '../rules/age';
 import {historyOf} from '../rules/history';
 import {counted} from '../utils/phrases';

@@ -10,6 +10,7 @@ import {Header} from '../components/Header';
 import {Stack} from '../components/Layout';
 import {Page, PageBody, PageFooter} from '../components/Page';
 import {Point} from '../components/Point';
+import {useRoomForArt} from '../components/useRoom';
 import {SPACE} from '../config/scales';
 import type {Activity} from '../rules/activity';
 import {roll} from '../rules/random';
@@ -51,6 +52,7 @@ const needsOf = ({supplies}: Activity) =>
 
 export function RandomScreen({navigation}: ScreenProps<'Random'>) {
   const open = useOpenActivity();
+  const roomForArt = useRoomForArt();
   const resetFilters = useResetFilters();
   const {pick, rolls, landed, rollAgain} = useDice(useRows().eligible);
 
@@ -61,7 +63,7 @@ export function RandomScreen({navigation}: ScreenProps<'Random'>) {
         {pick ? (
           <>
             <Stack gap="lg" centered style={styles.stage}>
-              <TumblingDice key={rolls} />
+              {(roomForArt || !landed) && <TumblingDice key={rolls} />}
               <Announced kind="value" centered>
                 {landed ? 'How about this one?' : 'Rolling…'}
               </Announced>

@@ -1,5 +1,6 @@
 import {useState} from 'react';
 import uuid from 'react-native-uuid';
+import {CHECK_ANSWERS} from '../../config/labels';
 import {clampNote} from '../../rules/age';
 import {birthProblem, nameProblem, type ChildDraft} from '../../rules/forms';
 import type {Child} from '../../rules/records';
@@ -28,6 +29,8 @@ export function useChildForm(child?: Child) {
     birth: birthProblem(draft, today),
   };
 
+  const acceptable = !problems.name && !problems.birth;
+
   function write() {
     const fields = {...draft, name: draft.name.trim()};
     return child
@@ -44,7 +47,7 @@ export function useChildForm(child?: Child) {
   return {
     draft,
     saved,
-    failure,
+    failure: submitted && !acceptable ? CHECK_ANSWERS : failure,
     unsaved: !saved && FIELDS.some(field => draft[field] !== original[field]),
     // An answer that is wrong is flagged at once; one that is missing waits for Save.
     nameProblem: submitted || draft.name.trim() ? problems.name : null,
@@ -57,7 +60,7 @@ export function useChildForm(child?: Child) {
       setDraft(current => ({...current, ...fields})),
     submit() {
       setSubmitted(true);
-      if (!problems.name && !problems.birth) {
+      if (acceptable) {
         save(write);
       }
     },

@@ -2,7 +2,7 @@ import type {ReactNode} from 'react';
 import {ActivityCard} from '../../components/ActivityCard';
 import {Announced} from '../../components/Announced';
 import {PageList} from '../../components/PageList';
-import {useCardColumns} from '../../components/useColumns';
+import {useCardColumns} from '../../components/useRoom';
 import type {Activity} from '../../rules/activity';
 import {isTooOldFor} from '../../rules/together';
 import {activityCount} from '../../utils/phrases';

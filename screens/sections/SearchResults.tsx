@@ -6,7 +6,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {Grid, Stack} from '../../components/Layout';
 import {Section, SectionCard} from '../../components/Section';
 import {Text} from '../../components/Text';
-import {useCardColumns} from '../../components/useColumns';
+import {useCardColumns} from '../../components/useRoom';
 import {useTheme} from '../../components/useTheme';
 import {MAX_SEARCH_LENGTH} from '../../config/limits';
 import type {Activity} from '../../rules/activity';

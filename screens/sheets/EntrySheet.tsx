@@ -9,6 +9,7 @@ import {Sheet, useSheet} from '../../components/Sheet';
 import {StarInput} from '../../components/Stars';
 import {TextField} from '../../components/TextField';
 import {useTheme} from '../../components/useTheme';
+import {CHECK_ANSWERS} from '../../config/labels';
 import {NOTE_LIMIT} from '../../config/limits';
 import {dayProblem, noteProblem, type EntryDraft} from '../../rules/forms';
 import {addDays, type Day} from '../../utils/day';
@@ -75,7 +76,10 @@ export function EntrySheet({
   // Only what the parent has touched, so that a default date follows the clock past midnight.
   const [edits, setEdits] = useState<Partial<EntryDraft>>({});
   const [askingToDiscard, setAskingToDiscard] = useState(false);
+  const [refused, setRefused] = useState(false);
   const draft = {...initial, ...edits};
+  const acceptable =
+    valid && !noteProblem(draft.note) && !dayProblem(draft.day, today);
 
   useEffect(() => {
     if (saved) {
@@ -87,7 +91,8 @@ export function EntrySheet({
     setEdits(current => ({...current, ...fields}));
 
   const submit = () => {
-    if (valid && !noteProblem(draft.note) && !dayProblem(draft.day, today)) {
+    setRefused(!acceptable);
+    if (acceptable) {
       save(() => write(draft));
     }
   };
@@ -106,7 +111,7 @@ export function EntrySheet({
 
   const footer = (
     <>
-      <Problem>{failure}</Problem>
+      <Problem>{refused && !acceptable ? CHECK_ANSWERS : failure}</Problem>
       <Row wrap>
         {onDelete && (
           <Button
@@ -140,7 +145,7 @@ export function EntrySheet({
       <TextField
         multiline
         label="Note"
-        placeholder="Anything to remember? (optional)"
+        placeholder="Anything to remember?"
         limit={NOTE_LIMIT}
         value={draft.note}
         problem={noteProblem(draft.note)}

@@ -6,7 +6,7 @@ import {CategoryGrid} from '../../../components/CategoryGrid';
 import {Hint} from '../../../components/EmptyState';
 import {Grid, Stack} from '../../../components/Layout';
 import {Section} from '../../../components/Section';
-import {useCardColumns} from '../../../components/useColumns';
+import {useCardColumns} from '../../../components/useRoom';
 import {useTheme} from '../../../components/useTheme';
 import type {CategoryName} from '../../../config/categories';
 import type {Activity} from '../../../rules/activity';

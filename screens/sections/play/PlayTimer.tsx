@@ -31,7 +31,7 @@ export function PlayTimer({activity: {id, durationMin}}: {activity: Activity}) {
   const stop = () => record(() => ({timerEndsAt: undefined}));
 
   return (
-    <Row wrap>
+    <Row wrap style={styles.timer}>
       {progress.timerEndsAt && <Countdown endsAt={progress.timerEndsAt} />}
       {progress.timerEndsAt ? (
         <Chip label="Stop timer" onPress={stop} />
@@ -43,5 +43,6 @@ export function PlayTimer({activity: {id, durationMin}}: {activity: Activity}) {
 }
 
 const styles = StyleSheet.create({
+  timer: {flexShrink: 1, justifyContent: 'center'},
   clock: {minWidth: 76, fontVariant: ['tabular-nums']},
 });

@@ -1,6 +1,5 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
-import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {Announced} from '../../../components/Announced';
 import {Chip} from '../../../components/Chip';
 import {RingedDisc} from '../../../components/Disc';
@@ -8,13 +7,11 @@ import {Emoji} from '../../../components/Emoji';
 import {Row, Stack} from '../../../components/Layout';
 import {SectionCard} from '../../../components/Section';
 import {Text} from '../../../components/Text';
+import {useRoomForArt} from '../../../components/useRoom';
 import {CATEGORIES} from '../../../config/categories';
 import {PINNED_TEXT_SCALE} from '../../../config/scales';
 import type {Activity} from '../../../rules/activity';
 import {VARIATIONS} from '../activity/Guidance';
-
-/** Below this height, the picture gives its room to the words. */
-const TALL_SCREEN = 700;
 
 function Variations({activity}: {activity: Activity}) {
   const [shown, setShown] = useState<'easier' | 'harder' | null>(null);
@@ -60,14 +57,14 @@ export function PlayTips({
 }
 
 export function StepPage({activity, step}: {activity: Activity; step: number}) {
-  const {height} = useSafeAreaFrame();
+  const roomForArt = useRoomForArt();
   const {steps, say, emoji, category} = activity;
   // The lines are written in the order of play, so they are spread across the steps.
   const line = say[Math.floor((step * say.length) / steps.length)];
   return (
     <>
       <Stack gap="md" centered style={styles.step}>
-        {height >= TALL_SCREEN && (
+        {roomForArt && (
           <RingedDisc size={112} hue={CATEGORIES[category].hue}>
             <Emoji size={50}>{emoji}</Emoji>
           </RingedDisc>

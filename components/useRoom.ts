@@ -15,3 +15,6 @@ export function useColumns(leastWidth: number): number {
 }
 
 export const useCardColumns = () => useColumns(340);
+
+/** Whether the screen is tall enough for a big picture above the words. */
+export const useRoomForArt = () => useSafeAreaFrame().height >= 700;
