@@ -19,6 +19,8 @@ type Props = Action & {
   /** For hands that are busy or covered in paint. */
   big?: boolean;
   icon?: IconName;
+  /** Its work is under way. */
+  busy?: boolean;
   /** Its share of the spare room in a row of buttons. */
   grow?: number;
 };
@@ -29,6 +31,7 @@ export function Button({
   outline,
   big,
   icon,
+  busy,
   grow,
   onPress,
 }: Props) {
@@ -41,6 +44,7 @@ export function Button({
       style={[
         styles.button,
         big && styles.big,
+        busy && styles.busy,
         {flexGrow: grow},
         outline
           ? {borderColor: text}
@@ -106,6 +110,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.card,
   },
+  busy: {opacity: 0.7},
   big: {minHeight: 76, borderRadius: RADIUS.section},
   link: {...centeredRow, gap: SPACE.xs, maxWidth: '100%'},
   round: {...centeredRow, width: 46, height: 46, borderRadius: RADIUS.round},

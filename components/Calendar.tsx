@@ -147,7 +147,8 @@ const styles = StyleSheet.create({
   },
   forward: {width: 46},
   week: {flexDirection: 'row'},
-  cell: {flex: 1, padding: 3},
+  // Yoga shares room out on top of the minimum width, so a blank needs the same one as a day.
+  cell: {flex: 1, minWidth: TARGET, padding: 3},
   day: {
     flexGrow: 1,
     justifyContent: 'center',

@@ -191,5 +191,5 @@ const styles = StyleSheet.create({
   row: {minHeight: 46, alignContent: 'center'},
   ends: {justifyContent: 'space-between'},
   field: {marginTop: SPACE.md},
-  title: {flexGrow: 1, flexShrink: 1},
+  title: {flexShrink: 1, marginRight: 'auto'},
 });

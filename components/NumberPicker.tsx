@@ -1,5 +1,5 @@
 import {Picker} from '@react-native-picker/picker';
-import {StyleSheet, View} from 'react-native';
+import {Platform, StyleSheet, View} from 'react-native';
 import {FONTS, RADIUS, SPACE} from '../config/scales';
 import {useTheme} from './useTheme';
 
@@ -20,6 +20,7 @@ export function NumberPicker({
   onChange,
 }: Props) {
   const {field, inputBorder, text, muted} = useTheme();
+  const chosen = options.find(option => option.value === value);
   return (
     <View
       style={[
@@ -27,10 +28,15 @@ export function NumberPicker({
         {backgroundColor: field, borderColor: inputBorder},
       ]}>
       <Picker
-        accessibilityLabel={label}
+        // TalkBack reads the label in place of the choice.
+        accessibilityLabel={
+          Platform.OS === 'android' && chosen
+            ? `${label}, ${chosen.label}`
+            : label
+        }
         mode="dropdown"
         selectedValue={String(value)}
-        onValueChange={chosen => onChange(Number(chosen))}
+        onValueChange={picked => onChange(Number(picked))}
         dropdownIconColor={muted}
         style={[styles.picker, {backgroundColor: field, color: text}]}
         itemStyle={[styles.wheel, {color: text}]}>

@@ -4,6 +4,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {COLUMN_WIDTH, RADIUS, SPACE} from '../config/scales';
 import {Problem} from './Announced';
 import {Row, Stack} from './Layout';
+import {useCrampedByKeyboard} from './useRoom';
 import {useTheme} from './useTheme';
 
 /** The page's side margins, clear of a notch in landscape. */
@@ -70,6 +71,7 @@ export function PageFooter({
       style={[
         styles.footer,
         useGutters(),
+        useCrampedByKeyboard() && styles.away,
         {
           backgroundColor: card,
           borderColor: line,
@@ -89,5 +91,6 @@ const styles = StyleSheet.create({
   content: {flexGrow: 1, paddingTop: RADIUS.header},
   body: {flexGrow: 1, paddingTop: SPACE.lg},
   narrow: {width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center'},
+  away: {display: 'none'},
   footer: {paddingTop: SPACE.md, borderTopWidth: 1},
 });

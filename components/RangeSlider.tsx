@@ -6,6 +6,8 @@ import {SliderThumb} from './SliderThumb';
 import {Text} from './Text';
 import {useTheme} from './useTheme';
 
+const SLOP = 5;
+
 type Range = [number, number];
 
 type Props = {
@@ -30,7 +32,7 @@ export function RangeSlider({
 }: Props) {
   const {line, hues} = useTheme();
   const [width, setWidth] = useState(0);
-  const drag = useRef({leftEdge: 0, otherEnd: 0});
+  const drag = useRef({startX: 0, leftEdge: 0, otherEnd: 0, moved: false});
 
   const percentOf = (stops: number) =>
     `${(stops / (max - min)) * 100}%` as const;
@@ -53,10 +55,20 @@ export function RangeSlider({
   const grab = (event: GestureResponderEvent) => {
     const {pageX, locationX} = event.nativeEvent;
     drag.current = {
+      startX: pageX,
+      moved: false,
       leftEdge: pageX - locationX,
       otherEnd: positionAt(locationX) < (low + high) / 2 ? high : low,
     };
-    follow(event);
+  };
+
+  // A thumb that lands here on its way to scrolling the page changes nothing.
+  const move = (event: GestureResponderEvent) => {
+    drag.current.moved ||=
+      Math.abs(event.nativeEvent.pageX - drag.current.startX) > SLOP;
+    if (drag.current.moved) {
+      follow(event);
+    }
   };
 
   return (
@@ -65,7 +77,8 @@ export function RangeSlider({
       onStartShouldSetResponder={() => true}
       onResponderTerminationRequest={() => false}
       onResponderGrant={grab}
-      onResponderMove={follow}
+      onResponderMove={move}
+      onResponderRelease={follow}
       style={styles.slider}>
       <View style={styles.rail}>
         <View style={[styles.track, {backgroundColor: line}]}>

@@ -67,7 +67,7 @@ export function SectionCard({
 
 const styles = StyleSheet.create({
   titleRow: {minHeight: TARGET},
-  title: {flexGrow: 1, flexShrink: 1},
+  title: {flexShrink: 1, marginRight: 'auto'},
   card: {padding: SPACE.gutter, borderRadius: RADIUS.section},
   striped: {borderLeftWidth: 5, paddingLeft: SPACE.gutter - 5},
 });

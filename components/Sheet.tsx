@@ -1,5 +1,11 @@
-import {useEffect, useRef, type ReactNode, type RefObject} from 'react';
-import {StyleSheet} from 'react-native';
+import {
+  useEffect,
+  useRef,
+  type ComponentRef,
+  type ReactNode,
+  type RefObject,
+} from 'react';
+import {Keyboard, StyleSheet} from 'react-native';
 import ActionSheet, {
   ScrollView,
   type ActionSheetRef,
@@ -9,6 +15,7 @@ import {COLUMN_WIDTH, PINNED_TEXT_SCALE, RADIUS, SPACE} from '../config/scales';
 import {RoundButton} from './Button';
 import {Row, Stack} from './Layout';
 import {Text} from './Text';
+import {useCrampedByKeyboard} from './useRoom';
 import {useTheme} from './useTheme';
 
 /** The share of the screen that the scrolling part may take, so the page still shows above. */
@@ -40,6 +47,8 @@ export function Sheet({
   children,
 }: Props) {
   const {card, line, track, text} = useTheme();
+  const cramped = useCrampedByKeyboard();
+  const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
   const {height} = useSafeAreaFrame();
   // The library keeps the first handlers it is given.
   const latest = useRef({mayClose, onClosed});
@@ -50,6 +59,10 @@ export function Sheet({
   useEffect(() => sheet.current?.show(), [sheet]);
 
   const close = () => mayClose() && sheet.current?.hide();
+
+  // The keyboard shrinks the sheet, and a sheet's text field is its last.
+  const keepTypingInView = () =>
+    Keyboard.isVisible() && scroller.current?.scrollToEnd();
 
   return (
     <ActionSheet
@@ -62,7 +75,7 @@ export function Sheet({
       backdropProps={{role: 'button', 'aria-label': `Dismiss ${title}`}}
       indicatorStyle={{...styles.handle, backgroundColor: line}}
       containerStyle={{...styles.sheet, backgroundColor: card}}>
-      <Row style={styles.top}>
+      <Row style={[styles.top, cramped && styles.away]}>
         <Stack fill>
           <Text
             role="heading"
@@ -85,6 +98,8 @@ export function Sheet({
         />
       </Row>
       <ScrollView
+        ref={scroller}
+        onLayout={keepTypingInView}
         keyboardShouldPersistTaps="handled"
         style={[styles.scroller, {maxHeight: height * TALLEST}]}
         contentContainerStyle={styles.content}>
@@ -106,6 +121,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: RADIUS.header,
   },
   handle: {width: 44, height: 5},
+  away: {display: 'none'},
   top: {paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.sm},
   scroller: {flexShrink: 1},
   content: {gap: SPACE.gutter, padding: SPACE.gutter, paddingTop: SPACE.xs},

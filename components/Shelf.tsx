@@ -1,7 +1,8 @@
-import {useEffect, useRef, type ReactNode} from 'react';
+import {useRef, type ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {SPACE} from '../config/scales';
 import {useGutters} from './Page';
+import {useOnChange} from './useOnChange';
 
 type Props = {
   gap: keyof typeof SPACE;
@@ -14,20 +15,14 @@ type Props = {
 export function Shelf({gap, startsWith, children}: Props) {
   const gutters = useGutters();
   const scroller = useRef<ScrollView>(null);
-  const moved = useRef(false);
-
-  useEffect(() => {
-    if (moved.current) {
-      scroller.current?.scrollTo({x: 0, animated: false});
-    }
-  }, [startsWith]);
+  useOnChange(startsWith, () =>
+    scroller.current?.scrollTo({x: 0, animated: false}),
+  );
 
   return (
     <ScrollView
       ref={scroller}
       horizontal
-      onScroll={() => (moved.current = true)}
-      scrollEventThrottle={1000}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={[

@@ -63,7 +63,7 @@ const kinds = StyleSheet.create(
 
 const styles = StyleSheet.create({
   // Left, so that a line that starts with an Arabic or Hebrew name stays in its column.
-  text: {flexShrink: 1, maxWidth: '100%', textAlign: 'left'},
+  text: {flexShrink: 1, minWidth: 0, maxWidth: '100%', textAlign: 'left'},
   centered: {textAlign: 'center'},
   fill: {flex: 1},
 });

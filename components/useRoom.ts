@@ -1,4 +1,5 @@
-import {useWindowDimensions} from 'react-native';
+import {useEffect, useState} from 'react';
+import {Keyboard, useWindowDimensions} from 'react-native';
 import {
   useSafeAreaFrame,
   useSafeAreaInsets,
@@ -18,3 +19,17 @@ export const useCardColumns = () => useColumns(340);
 
 /** Whether the screen is tall enough for a big picture above the words. */
 export const useRoomForArt = () => useSafeAreaFrame().height >= 700;
+
+/** Whether the keyboard is up on a phone held sideways, leaving room for little but the field. */
+export function useCrampedByKeyboard(): boolean {
+  const {height} = useSafeAreaFrame();
+  const [typing, setTyping] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setTyping(true)),
+      Keyboard.addListener('keyboardDidHide', () => setTyping(false)),
+    ];
+    return () => listeners.forEach(listener => listener.remove());
+  }, []);
+  return typing && height < 500;
+}

@@ -12,6 +12,7 @@ import type {Activity} from '../rules/activity';
 import {activeFilterCount} from '../rules/filters';
 import {newlyInRange} from '../rules/insights';
 import {rankFor} from '../rules/ranking';
+import {shortName} from '../utils/names';
 import {useChild} from './Contexts/FamilyContext';
 import {useFilters} from './Contexts/FiltersContext';
 import {useCatalogue} from './Contexts/ServicesContext';
@@ -50,7 +51,7 @@ function useList(source: ListSource): List {
     const suited = child
       ? rankFor({...audience, players: [child]}, activities)
       : [];
-    const below = child && `Right for ${child.name}`;
+    const below = child && `Right for ${shortName(child.name)}`;
     switch (source.kind) {
       case 'row':
         return {

@@ -1,4 +1,5 @@
 import {memo, useState} from 'react';
+import {BelowTheFold} from '../components/BelowTheFold';
 import {Button} from '../components/Button';
 import {Columns} from '../components/Columns';
 import {HeroBar} from '../components/Header';
@@ -29,13 +30,13 @@ const Details = memo(({activity}: {activity: Activity}) => (
         </>
       }
       second={
-        <>
+        <BelowTheFold>
           <Steps activity={activity} />
           <Guidance activity={activity} />
-        </>
+          <NotForUs activity={activity} />
+        </BelowTheFold>
       }
     />
-    <NotForUs activity={activity} />
   </PageBody>
 ));
 

@@ -48,7 +48,12 @@ export function ChildFormScreen({navigation, route}: ScreenProps<'ChildForm'>) {
       </PageBody>
       {!full && (
         <PageFooter problem={form.failure}>
-          <Button grow={1} label="Save" onPress={form.submit} />
+          <Button
+            grow={1}
+            label="Save"
+            busy={form.busy}
+            onPress={form.submit}
+          />
         </PageFooter>
       )}
       {leaving && (

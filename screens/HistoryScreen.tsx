@@ -1,3 +1,4 @@
+import {useDeferredValue} from 'react';
 import {Header} from '../components/Header';
 import {Page, PageBody} from '../components/Page';
 import {historyOf} from '../rules/history';
@@ -12,7 +13,7 @@ export function HistoryScreen() {
     players: [child],
     history,
     today,
-  } = useAudience();
+  } = useDeferredValue(useAudience());
   return (
     <Page>
       <Header hue="teal" title="History">

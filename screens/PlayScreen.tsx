@@ -4,6 +4,7 @@ import {ScrollView, StyleSheet} from 'react-native';
 import {Button, LinkButton} from '../components/Button';
 import {Row} from '../components/Layout';
 import {Page, PageFooter, useGutters} from '../components/Page';
+import {useOnChange} from '../components/useOnChange';
 import {useTheme} from '../components/useTheme';
 import {SPACE} from '../config/scales';
 import {useActivity, useServices} from './Contexts/ServicesContext';
@@ -47,9 +48,7 @@ function PlayThrough({navigation, route}: ScreenProps<'Play'>) {
   useEffect(() => {
     rememberPlan();
   }, []);
-  useEffect(() => {
-    scroller.current?.scrollTo({y: 0, animated: false});
-  }, [page]);
+  useOnChange(page, () => scroller.current?.scrollTo({y: 0, animated: false}));
   useAwake(page !== 'phone-away');
 
   const moveOn = () => {

@@ -65,7 +65,7 @@ export function WelcomeScreen({navigation}: ScreenProps<'Welcome'>) {
       </PageBody>
       <PageFooter problem={form.failure}>
         <Button outline grow={1} label="Skip" onPress={skip} />
-        <Button grow={3} label="Save" onPress={form.submit} />
+        <Button grow={3} label="Save" busy={form.busy} onPress={form.submit} />
       </PageFooter>
     </Page>
   );

@@ -5,6 +5,7 @@ import {
   type SetStateAction,
 } from 'react';
 import {NO_FILTERS, type FilterState} from '../../rules/filters';
+import {useStored} from './FamilyContext';
 import {requiredContext} from './requiredContext';
 
 const [FiltersContext, useFilters] = requiredContext<FilterState>('Filters');
@@ -18,9 +19,23 @@ export function useResetFilters() {
   return () => setFilters(NO_FILTERS);
 }
 
+/** Like `useState`, but a materials filter that was filled from the cupboard follows edits to it. */
+export function useFilterState(initial: FilterState) {
+  const cupboard = useStored('cupboard');
+  const [filters, setFilters] = useState(initial);
+  const [lastCupboard, setLastCupboard] = useState(cupboard);
+  if (cupboard !== lastCupboard) {
+    setLastCupboard(cupboard);
+    if (filters.materialIds === lastCupboard) {
+      setFilters({...filters, materialIds: cupboard});
+    }
+  }
+  return [filters, setFilters] as const;
+}
+
 /** Filters describe right now, so they are not stored: each launch starts with none. */
 export function FiltersProvider({children}: PropsWithChildren) {
-  const [filters, setFilters] = useState(NO_FILTERS);
+  const [filters, setFilters] = useFilterState(NO_FILTERS);
   return (
     <SetterContext value={setFilters}>
       <FiltersContext value={filters}>{children}</FiltersContext>

@@ -1,4 +1,4 @@
-import {useMemo, type PropsWithChildren} from 'react';
+import {useDeferredValue, useMemo, type PropsWithChildren} from 'react';
 import {exploreRows, type ExploreRows} from '../../rules/explore';
 import {sumUpHistory} from '../../rules/history';
 import {rankFor, type Audience} from '../../rules/ranking';
@@ -35,9 +35,10 @@ export function SuggestionsProvider({children}: PropsWithChildren) {
   const today = useToday();
   const filters = useFilters();
   const players = usePlayers();
-  const entries = useStored('history');
-  const pins = useStored('favorites');
-  const dismissals = useStored('dismissals');
+  // These change while Explore is out of sight, so its rows can catch up after the tap.
+  const entries = useDeferredValue(useStored('history'));
+  const pins = useDeferredValue(useStored('favorites'));
+  const dismissals = useDeferredValue(useStored('dismissals'));
 
   const history = useMemo(
     () => sumUpHistory(entries, catalogue),

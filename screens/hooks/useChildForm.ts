@@ -18,7 +18,7 @@ export type ChildForm = ReturnType<typeof useChildForm>;
 export function useChildForm(child?: Child) {
   const store = useStore();
   const today = useToday();
-  const {save, saved, failure} = useSave();
+  const {save, busy, saved, failure} = useSave();
   const original = child ?? BLANK;
   const [newId] = useState(() => uuid.v4());
   const [draft, setDraft] = useState<ChildDraft>(original);
@@ -46,6 +46,7 @@ export function useChildForm(child?: Child) {
 
   return {
     draft,
+    busy,
     saved,
     failure: submitted && !acceptable ? CHECK_ANSWERS : failure,
     unsaved: !saved && FIELDS.some(field => draft[field] !== original[field]),

@@ -1,6 +1,6 @@
 import {dismissedBy} from '../../rules/ranking';
 import type {Child, Dismissal} from '../../rules/records';
-import {listed} from '../../utils/phrases';
+import {shortNames} from '../../utils/names';
 import {useStore, useStored} from '../Contexts/FamilyContext';
 import {useToasts} from '../Contexts/ToastContext';
 
@@ -29,10 +29,7 @@ export function useDismissals(children: readonly Child[]) {
       )
     ) {
       offerUndo(
-        `We won't suggest this for ${listed(
-          children.map(({name}) => name),
-          'or',
-        )}.`,
+        `We won't suggest this for ${shortNames(children, 'or')}.`,
         () => restore(activityId),
       );
     }

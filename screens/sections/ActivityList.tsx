@@ -21,6 +21,7 @@ type Props = {
   above: ReactNode;
   below?: ReactNode;
   clearance?: number;
+  showing?: string;
   /** What a card shows beyond the activity's own facts. */
   extrasFor?(activity: Activity): {
     note?: string;
@@ -37,9 +38,9 @@ export function ActivityList({activities, extrasFor, onOpen, ...page}: Props) {
     <PageList
       items={activities}
       columns={useCardColumns()}
-      renderItem={activity => (
+      renderItem={(activity, place) => (
         <ActivityCard
-          key={activity.id}
+          key={place}
           activity={activity}
           tooOld={isTooOldFor(activity, ages)}
           onOpen={onOpen}

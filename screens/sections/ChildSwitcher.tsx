@@ -3,8 +3,7 @@ import {Avatar} from '../../components/Avatar';
 import {HeaderPill} from '../../components/Header';
 import type {Hue} from '../../config/theme';
 import {yearsOld} from '../../rules/age';
-import type {Child} from '../../rules/records';
-import type {Day} from '../../utils/day';
+import {shortName} from '../../utils/names';
 import {listed} from '../../utils/phrases';
 import {usePlayers} from '../Contexts/SuggestionsContext';
 import {useToday} from '../Contexts/TodayContext';
@@ -12,11 +11,6 @@ import {useStack} from '../routes';
 import {ChildSwitcherSheet} from '../sheets/ChildSwitcherSheet';
 
 const MOST_AVATARS = 3;
-
-function nameAndAge(child: Child, today: Day) {
-  const years = yearsOld(child, today);
-  return years < 1 ? child.name : `${child.name}, ${years}`;
-}
 
 /** The header chip that shows who is selected. History is always one child's. */
 export function ChildSwitcher({
@@ -44,10 +38,11 @@ export function ChildSwitcher({
 
   const shown = forHistory ? players.slice(0, 1) : players;
   const together = shown.length > 1;
-  const label = together ? 'Together' : nameAndAge(shown[0], today);
-  const who = together
-    ? `${label}, ${listed(shown.map(({name}) => name))}`
-    : label;
+  const names = listed(shown.map(({name}) => name));
+  const years = yearsOld(shown[0], today);
+  const age = years < 1 ? '' : `, ${years}`;
+  const label = together ? 'Together' : shortName(names) + age;
+  const who = together ? `Together, ${names}` : names + age;
   return (
     <>
       <HeaderPill

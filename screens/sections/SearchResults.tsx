@@ -3,7 +3,7 @@ import {ActivityCard} from '../../components/ActivityCard';
 import {Announced} from '../../components/Announced';
 import {LinkButton, type Action} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
-import {Grid, Stack} from '../../components/Layout';
+import {Grid, Row, Stack} from '../../components/Layout';
 import {Section, SectionCard} from '../../components/Section';
 import {Text} from '../../components/Text';
 import {useCardColumns} from '../../components/useRoom';
@@ -83,10 +83,12 @@ export function SearchResults({
       ? `That search is too long. Keep it to ${MAX_SEARCH_LENGTH} characters or fewer.`
       : 'Try fewer words, or name something you have, like “paper” or “socks”.';
   const noMatch = close ? (
-    <Section
-      title={NO_MATCH}
-      aside={<LinkButton color={pink.text} {...wayOut} />}
-    />
+    <Row wrap>
+      <Text role="heading" kind="strong" muted>
+        {NO_MATCH}
+      </Text>
+      <LinkButton color={pink.text} {...wayOut} />
+    </Row>
   ) : (
     <>
       <ListSize activities={exact} />
@@ -98,6 +100,7 @@ export function SearchResults({
     <ActivityList
       activities={exact}
       clearance={clearance}
+      showing={`${terms} ${exact.length}`}
       extrasFor={activity => ({
         terms,
         excerpt: matchExcerpt(activity, terms, catalogue),

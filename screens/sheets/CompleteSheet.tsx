@@ -8,7 +8,7 @@ import type {Activity} from '../../rules/activity';
 import {entryFields, type EntryDraft} from '../../rules/forms';
 import type {Day} from '../../utils/day';
 import {toggled} from '../../utils/lists';
-import {listed} from '../../utils/phrases';
+import {shortNames} from '../../utils/names';
 import {useStore, useStored} from '../Contexts/FamilyContext';
 import {usePlayers} from '../Contexts/SuggestionsContext';
 import {useToasts} from '../Contexts/ToastContext';
@@ -45,10 +45,8 @@ export function CompleteSheet({activity, day, onClosed}: Props) {
 
   const finish = (saved: boolean) => {
     if (saved) {
-      const names = children
-        .filter(({id}) => childIds.includes(id))
-        .map(({name}) => name);
-      celebrate(`Well played! Saved to History for ${listed(names)}.`);
+      const who = children.filter(({id}) => childIds.includes(id));
+      celebrate(`Well played! Saved to History for ${shortNames(who)}.`);
       forget();
     }
     onClosed(saved);

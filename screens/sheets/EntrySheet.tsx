@@ -72,7 +72,7 @@ export function EntrySheet({
 }: Props) {
   const sheet = useSheet();
   const today = useToday();
-  const {save, saved, failure} = useSave();
+  const {save, busy, saved, failure} = useSave();
   // Only what the parent has touched, so that a default date follows the clock past midnight.
   const [edits, setEdits] = useState<Partial<EntryDraft>>({});
   const [askingToDiscard, setAskingToDiscard] = useState(false);
@@ -122,7 +122,7 @@ export function EntrySheet({
             onPress={onDelete}
           />
         )}
-        <Button grow={3} label="Save" onPress={submit} />
+        <Button grow={3} label="Save" busy={busy} onPress={submit} />
       </Row>
     </>
   );
@@ -142,6 +142,7 @@ export function EntrySheet({
           onChange={rating => change({rating})}
         />
       </Field>
+      <DayField day={draft.day} onChange={day => change({day})} />
       <TextField
         multiline
         label="Note"
@@ -151,7 +152,6 @@ export function EntrySheet({
         problem={noteProblem(draft.note)}
         onChangeText={note => change({note})}
       />
-      <DayField day={draft.day} onChange={day => change({day})} />
       {askingToDiscard && (
         <DiscardDialog
           onDiscard={discard}

@@ -1,5 +1,5 @@
 import {useIsFocused} from '@react-navigation/native';
-import {useState} from 'react';
+import {startTransition} from 'react';
 import {Announced} from '../../components/Announced';
 import {Button} from '../../components/Button';
 import {Choices} from '../../components/Choices';
@@ -26,7 +26,11 @@ import {
 } from '../../rules/filters';
 import {toggled} from '../../utils/lists';
 import {activityCount, span} from '../../utils/phrases';
-import {useFilters, useSetFilters} from '../Contexts/FiltersContext';
+import {
+  useFilters,
+  useFilterState,
+  useSetFilters,
+} from '../Contexts/FiltersContext';
 import {useCatalogue} from '../Contexts/ServicesContext';
 import {CupboardChips, MaterialsFilter} from './MaterialsFilter';
 
@@ -40,7 +44,7 @@ export function FiltersSheet({onClosed}: {onClosed(): void}) {
   const {activities} = useCatalogue();
   const filters = useFilters();
   const setFilters = useSetFilters();
-  const [draft, setDraft] = useState(filters);
+  const [draft, setDraft] = useFilterState(filters);
 
   const change = (fields: Partial<FilterState>) =>
     setDraft({...draft, ...fields});
@@ -51,7 +55,7 @@ export function FiltersSheet({onClosed}: {onClosed(): void}) {
   };
 
   const apply = () => {
-    setFilters(draft);
+    startTransition(() => setFilters(draft));
     sheet.current?.hide();
   };
 

@@ -1,4 +1,4 @@
-import {useCallback, useMemo, useState} from 'react';
+import {memo, useCallback, useMemo, useState} from 'react';
 import {LinkButton} from '../../../components/Button';
 import {Calendar} from '../../../components/Calendar';
 import {Columns} from '../../../components/Columns';
@@ -43,8 +43,10 @@ function useDeleteEntry() {
   );
 }
 
+type Props = {past: ChildHistory; today: Day};
+
 /** One child's streaks, calendar and entries. */
-export function Diary({past, today}: {past: ChildHistory; today: Day}) {
+export const Diary = memo(({past, today}: Props) => {
   const stack = useStack();
   const open = useOpenActivity();
   const deleteEntry = useDeleteEntry();
@@ -156,4 +158,4 @@ export function Diary({past, today}: {past: ChildHistory; today: Day}) {
       )}
     </>
   );
-}
+});
