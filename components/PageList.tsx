@@ -26,7 +26,10 @@ export function PageList<T>({
   columns = 1,
   above,
   below,
-  clearance, showing, renderItem, onEndReached,
+  clearance,
+  showing,
+  renderItem,
+  onEndReached,
 }: Props<T>) {
   const list = useRef<FlatList<T[]>>(null);
   const gutters = useGutters();
@@ -37,7 +40,9 @@ export function PageList<T>({
     [items, columns],
   );
   useScrollToTop(list);
-  useOnChange(showing, () => list.current?.scrollToOffset({offset: 0, animated: false}));
+  useOnChange(showing, () =>
+    list.current?.scrollToOffset({offset: 0, animated: false}),
+  );
 
   const renderRow = ({item: row, index}: {item: T[]; index: number}) =>
     index === 0 ? (
@@ -48,9 +53,7 @@ export function PageList<T>({
       <View style={[styles.row, gutters]}>
         <Grid columns={columns}>
           {row.map((item, column) =>
-            /** Names what is listed. The list goes back to its top when this changes. */
-  showing?: string;
-  renderItem(item, (index - 1) * columns + column),
+            renderItem(item, (index - 1) * columns + column),
           )}
         </Grid>
       </View>

@@ -1,7 +1,7 @@
 import {useDeferredValue, useEffect, useMemo, useState} from 'react';
 import {MAX_SEARCH_LENGTH} from '../../config/limits';
 import {matcherFor, type FilterState} from '../../rules/filters';
-import type {SearchResult} from '../../rules/search/search';
+import type {SearchResult, SearchScope} from '../../rules/search/search';
 import {fitsAges} from '../../rules/together';
 import {useServices} from '../Contexts/ServicesContext';
 import {useAges} from '../Contexts/SuggestionsContext';
@@ -18,15 +18,19 @@ export function useSearch(filters: FilterState) {
   const [query, setQuery] = useState('');
   const settled = useDeferredValue(query).trim();
 
+  const scope = useMemo(
+    (): SearchScope => ({
+      allowed: matcherFor(filters),
+      fits: activity => fitsAges(activity, ages),
+    }),
+    [filters, ages],
+  );
   const outcome = useMemo(
     (): SearchOutcome | null =>
       settled.length > MAX_SEARCH_LENGTH
         ? 'too-long'
-        : search.find(settled, {
-            allowed: matcherFor(filters),
-            fits: activity => fitsAges(activity, ages),
-          }),
-    [search, settled, filters, ages],
+        : search.find(settled, scope),
+    [search, settled, scope],
   );
 
   useEffect(() => {

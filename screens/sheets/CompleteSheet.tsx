@@ -73,7 +73,11 @@ export function CompleteSheet({activity, day, onClosed}: Props) {
     <EntrySheet
       title="Mark complete"
       subtitle={activity.title}
-      initial={{rating: null, note: '', day: day ?? today}}
+      initial={{
+        rating: null,
+        note: '',
+        day: day !== undefined && day < today ? day : today,
+      }}
       valid={childIds.length > 0}
       write={write}
       onClosed={finish}>

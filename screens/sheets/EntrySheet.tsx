@@ -17,13 +17,15 @@ import {useServices} from '../Contexts/ServicesContext';
 import {useToday} from '../Contexts/TodayContext';
 import {useSave} from '../hooks/useSave';
 
-function DayField({day, onChange}: {day: Day; onChange(day: Day): void}) {
+type DayProps = {day: Day; problem: string | null; onChange(day: Day): void};
+
+function DayField({day, problem, onChange}: DayProps) {
   const {DatePicker} = useServices();
   const theme = useTheme();
   const today = useToday();
   const yesterday = addDays(today, -1);
   return (
-    <ChipField label="Date" problem={dayProblem(day, today)}>
+    <ChipField label="Date" problem={problem}>
       <Chip
         role="radio"
         label="Today"
@@ -78,8 +80,10 @@ export function EntrySheet({
   const [askingToDiscard, setAskingToDiscard] = useState(false);
   const [refused, setRefused] = useState(false);
   const draft = {...initial, ...edits};
-  const acceptable =
-    valid && !noteProblem(draft.note) && !dayProblem(draft.day, today);
+  // After a flight west an entry can be dated ahead, and it may keep that date.
+  const dateProblem =
+    draft.day === initial.day ? null : dayProblem(draft.day, today);
+  const acceptable = valid && !noteProblem(draft.note) && !dateProblem;
 
   useEffect(() => {
     if (saved) {
@@ -142,7 +146,11 @@ export function EntrySheet({
           onChange={rating => change({rating})}
         />
       </Field>
-      <DayField day={draft.day} onChange={day => change({day})} />
+      <DayField
+        day={draft.day}
+        problem={dateProblem}
+        onChange={day => change({day})}
+      />
       <TextField
         multiline
         label="Note"
