@@ -13,6 +13,11 @@ const untranspiled = [
 module.exports = {
   preset: '@react-native/jest-preset',
   resolver: 'react-native-reanimated/jest/resolver',
+  moduleNameMapper: {
+    // As Metro resolves it. The worklets in its compiled copy don't run.
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
+      'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+  },
   testMatch: ['<rootDir>/test/**/*.test.{js,ts,tsx}'],
   testPathIgnorePatterns: ['<rootDir>/test/release/'],
   modulePathIgnorePatterns: ['<rootDir>/bench/'],
