@@ -1,7 +1,7 @@
 import {stem} from 'porter2';
 import {SKILLS} from '../../config/categories';
+import {remembered} from '../../utils/remembered';
 import type {Catalogue} from '../activity';
-import {remembered} from './remembered';
 import {listOf} from './vocabulary/list';
 import {BOUNDS, UNITS} from './vocabulary/quantities';
 import {

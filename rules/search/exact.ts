@@ -1,162 +1,98 @@
-import {MOMENTS} from '../../config/moments';
 import type {Activity, Catalogue} from '../activity';
-import {remembered} from './remembered';
+import {createHitFinder, indexCatalogue, MERIT, type Hits} from './hits';
 import type {SearchScope} from './search';
-import {
-  ALPHABET,
-  FIELD,
-  FIELD_BITS,
-  indexWords,
-  type Piece,
-  type WordIndex,
-} from './wordIndex';
+import {ALPHABET, type WordIndex} from './wordIndex';
 
 export type ExactSearch = {
   index: WordIndex;
   find(terms: readonly string[], scope: SearchScope): Activity[];
 };
 
-/** Bitsets over the catalogue, saying where one term begins a word. */
-type Hits = {
-  title: Int32Array;
-  body: Int32Array;
-  moment: Int32Array;
-  wholeWord: Int32Array;
-};
+/** A linked list of positions for each sum of merits, which orders hits without a sort. */
+type Chains = {first: number[]; next: number[]; count: number};
 
-/** How far each merit moves a hit up. Each outweighs all those after it. */
-const ALL_IN_TITLE = 16;
-const FITS = 8;
-const NAMES_ITS_MOMENT = 4;
-const SOME_IN_TITLE = 2;
-const WHOLE_WORDS = 1;
-const RANKS = 32;
-const LAST_RANK = RANKS - 1;
+const END = -1;
+const FILTERED_OUT = -1;
+const NO_CHAINS: readonly number[] = new Array(2 * MERIT.matches).fill(END);
 
-/** Shorter terms, such as "a" and "the", begin a word in too many titles. */
-const TELLING_LENGTH = 4;
+const withFewer = (one: Hits, other: Hits) =>
+  other.positions.length < one.positions.length ? other : one;
 
-const BODY = FIELD.description | FIELD.skill | FIELD.supply;
-
-const indexCatalogue = ({activities, materialById}: Catalogue) =>
-  indexWords(({addName, addProse}) =>
-    activities.forEach((activity, position) => {
-      const at = position << FIELD_BITS;
-      addProse(activity.title, at | FIELD.title);
-      addProse(activity.description, at | FIELD.description);
-      activity.skills.forEach(skill => addName(skill, at | FIELD.skill));
-      activity.supplies.forEach(({label, materialId}) => {
-        addProse(label, at | FIELD.supply);
-        addName(materialById.get(materialId)?.label ?? '', at | FIELD.supply);
-      });
-      // A moment's name orders hits and never makes one.
-      activity.moments.forEach(moment =>
-        addName(MOMENTS[moment].label, at | FIELD.moment),
-      );
-    }),
-  );
-
-function mark({title, body, moment}: Hits, pieces: readonly Piece[]) {
-  for (let p = 0; p < pieces.length; p++) {
-    const {places} = pieces[p];
-    for (let i = 0, count = places.length; i < count; i++) {
-      const place = places[i];
-      const position = place >> FIELD_BITS;
-      const bits = place & BODY ? body : place & FIELD.title ? title : moment;
-      bits[position >> 5] |= 1 << position;
+/** Chains up the allowed activities that every term matches, overwriting `next`. */
+function chainByMerit(
+  perTerm: readonly Hits[],
+  scopeMerits: readonly number[],
+  next: number[],
+): Chains {
+  const {matches, someInTitle} = MERIT;
+  const {positions} = perTerm.reduce(withFewer);
+  const {merits} = perTerm[0];
+  const termCount = perTerm.length;
+  const first = NO_CHAINS.concat();
+  let count = 0;
+  // Backward, since each joins its chain at the front.
+  for (let i = positions.length - 1; i >= 0; i--) {
+    const position = positions[i];
+    let merit = merits[position];
+    for (let term = 1; term < termCount; term++) {
+      const other = perTerm[term].merits[position];
+      // One term is enough for `someInTitle`. The other merits need them all.
+      merit = (merit & other) | ((merit | other) & someInTitle);
+    }
+    const fromScope = merit & matches ? scopeMerits[position] : FILTERED_OUT;
+    if (fromScope !== FILTERED_OUT) {
+      merit |= fromScope;
+      next[position] = first[merit];
+      first[merit] = position;
+      count++;
     }
   }
+  return {first, next, count};
 }
 
-function lookUp(term: string, index: WordIndex, blocks: number): Hits | null {
-  const words = index.startingWith(term);
-  if (words.length === 0) {
-    return null;
-  }
-  const hits = {
-    title: new Int32Array(blocks),
-    body: new Int32Array(blocks),
-    moment: new Int32Array(blocks),
-    wholeWord: new Int32Array(blocks),
-  };
-  for (let i = 0; i < words.length; i++) {
-    mark(hits, index.piecesWith(words[i]));
-    // The term itself sorts first, so only its own places are marked so far.
-    for (let block = 0; words[i] === term && block < blocks; block++) {
-      hits.wholeWord[block] = hits.title[block] | hits.body[block];
+/** The chains' activities, from the highest merit down. */
+function inOrder(
+  activities: readonly Activity[],
+  {first, next, count}: Chains,
+) {
+  // Hermes copies and overwrites an array several times faster than it grows one.
+  const found = activities.concat();
+  found.length = count;
+  for (let merit = first.length - 1, filled = 0; filled < count; merit--) {
+    for (let at = first[merit]; at !== END; at = next[at]) {
+      found[filled++] = activities[at];
     }
   }
-  return hits;
+  return found;
 }
 
 export function createExactSearch(catalogue: Catalogue): ExactSearch {
   const {activities} = catalogue;
   const index = indexCatalogue(catalogue);
-  const blocks = Math.ceil(activities.length / 32);
-  // Each keystroke repeats the words before it.
-  const hitsOf = remembered(term => lookUp(term, index, blocks));
+  const hitsOf = createHitFinder(index, activities.length);
   // A first letter is the costliest term, and every query starts with one.
   ALPHABET.forEach(hitsOf);
-  // Hermes grows an array several times slower than it overwrites one.
-  const shelves = Array.from({length: RANKS}, (): Activity[] => []);
+  const links = activities.map(() => END);
+  let last: {scope: SearchScope; merits: number[]} | undefined;
 
-  /** Puts each hit on the shelf for its rank, and returns how many each holds. */
-  function shelve(
-    terms: readonly string[],
-    perTerm: Hits[],
-    {allowed, fits}: SearchScope,
-  ) {
-    const {clz32} = Math;
-    const counts = new Int32Array(RANKS);
-    for (let block = 0; block < blocks; block++) {
-      let left = -1;
-      let title = -1;
-      let moment = -1;
-      let whole = -1;
-      let partTitle = 0;
-      for (let i = 0; i < perTerm.length; i++) {
-        const hits = perTerm[i];
-        const inTitle = hits.title[block];
-        left &= inTitle | hits.body[block];
-        title &= inTitle;
-        moment &= hits.moment[block];
-        whole &= hits.wholeWord[block];
-        partTitle |= terms[i].length >= TELLING_LENGTH ? inTitle : 0;
-      }
-      const favored = title | moment | partTitle | whole;
-      const last = block * 32 + 31;
-      while (left !== 0) {
-        const bit = left & -left;
-        left ^= bit;
-        const activity = activities[last - clz32(bit)];
-        if (allowed(activity)) {
-          let rank = fits(activity) ? LAST_RANK - FITS : LAST_RANK;
-          if (favored & bit) {
-            rank -=
-              (title & bit ? ALL_IN_TITLE : 0) +
-              (moment & bit ? NAMES_ITS_MOMENT : 0) +
-              (partTitle & bit ? SOME_IN_TITLE : 0) +
-              (whole & bit ? WHOLE_WORDS : 0);
-          }
-          shelves[rank][counts[rank]++] = activity;
-        }
-      }
+  /** A scope is asked about each activity once, however many keystrokes it lasts. */
+  function meritsFrom(scope: SearchScope): number[] {
+    if (last?.scope !== scope) {
+      const meritOf = (activity: Activity) =>
+        scope.fits(activity) ? MERIT.fits : 0;
+      const merits = activities.map(activity =>
+        scope.allowed(activity) ? meritOf(activity) : FILTERED_OUT,
+      );
+      last = {scope, merits};
     }
-    return counts;
+    return last.merits;
   }
 
   function find(terms: readonly string[], scope: SearchScope): Activity[] {
     const perTerm = terms.map(hitsOf);
-    let found: Activity[] = [];
-    if (perTerm.every(hits => hits !== null)) {
-      const counts = shelve(terms, perTerm, scope);
-      for (let rank = 0; rank < RANKS; rank++) {
-        if (counts[rank] > 0) {
-          found = found.concat(shelves[rank].slice(0, counts[rank]));
-        }
-      }
-    }
-    return found;
+    return perTerm.every(hits => hits !== null)
+      ? inOrder(activities, chainByMerit(perTerm, meritsFrom(scope), links))
+      : [];
   }
 
   return {index, find};

@@ -120,6 +120,21 @@ test('a later search leaves an earlier result alone', () => {
   expect(titles(first.exact)).toEqual(['Drum']);
 });
 
+test('a scope is asked once about each activity, and a new scope afresh', () => {
+  const {find} = createSearch(
+    smallCatalogue(
+      [1, 1, 1, 1, 1, 5].map(ageMin => ({title: `Drum ${ageMin}`, ageMin})),
+    ),
+  );
+  const scope = scopeFor({allowed: jest.fn(() => true)});
+  ['d', 'dr', 'dru'].forEach(query => find(query, scope));
+  expect(scope.allowed).toHaveBeenCalledTimes(6);
+
+  const older = scopeFor({allowed: ({ageMin}) => ageMin > 1});
+  expect(titles(find('dru', older).exact)).toEqual(['Drum 5']);
+  expect(find('dru', scope).exact).toHaveLength(6);
+});
+
 test('the text is not read until it is needed, and then only once', () => {
   const catalogue = smallCatalogue([{title: 'Tag'}]);
   const get = jest.fn(() => 'Run.');
