@@ -28,6 +28,7 @@ export const EntryCard = memo(
     const {rating, note} = entry;
     const title = titleOf(activity);
     const edit = () => onEdit(entry);
+    const open = activity ? () => onOpen(activity) : edit;
 
     return (
       <SwipeRow
@@ -40,30 +41,32 @@ export const EntryCard = memo(
             onPress: () => onDelete(entry),
           },
         ]}>
-        <ListCard
-          testID="history-entry"
-          hue={activity ? CATEGORIES[activity.category].hue : 'teal'}
-          emoji={activity?.emoji ?? '🍃'}
-          label={[title, rating && counted(rating, 'star'), note]
-            .filter(Boolean)
-            .join(', ')}
-          onPress={activity ? () => onOpen(activity) : edit}
-          aside={
-            <RoundButton
-              icon="ellipsis-horizontal"
-              label={`Edit or delete ${title}`}
-              color={muted}
-              onPress={edit}
-            />
-          }>
-          <Text kind="card">{title}</Text>
-          {rating !== null && <Stars rating={rating} />}
-          {note !== null && (
-            <Text kind="detail" muted>
-              {note}
-            </Text>
-          )}
-        </ListCard>
+        {swiped => (
+          <ListCard
+            testID="history-entry"
+            hue={activity ? CATEGORIES[activity.category].hue : 'teal'}
+            emoji={activity?.emoji ?? '🍃'}
+            label={[title, rating && counted(rating, 'star'), note]
+              .filter(Boolean)
+              .join(', ')}
+            onPress={() => swiped || open()}
+            aside={
+              <RoundButton
+                icon="ellipsis-horizontal"
+                label={`Edit or delete ${title}`}
+                color={muted}
+                onPress={edit}
+              />
+            }>
+            <Text kind="card">{title}</Text>
+            {rating !== null && <Stars rating={rating} />}
+            {note !== null && (
+              <Text kind="detail" muted>
+                {note}
+              </Text>
+            )}
+          </ListCard>
+        )}
       </SwipeRow>
     );
   },

@@ -15,7 +15,8 @@ const ACTION_WIDTH = 80;
 
 type Props = {
   actions: (Action & {icon: IconName; hue: Hue})[];
-  children: ReactNode;
+  /** A mouse's drag ends in a click, which a swiped row must ignore. */
+  children(swiped: boolean): ReactNode;
 };
 
 /** Slides left to show its actions. They exist only then, so nothing hidden takes focus. */
@@ -55,14 +56,13 @@ export function SwipeRow({actions, children}: Props) {
       onSwipeableOpenStartDrag={() => setOpen(true)}
       onSwipeableClose={() => setOpen(false)}
       renderRightActions={(_progress, _offset, row) => renderActions(row)}>
-      <View style={open && styles.untappable}>{children}</View>
+      {children(open)}
     </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
   row: {overflow: 'visible'},
-  untappable: {pointerEvents: 'none'},
   actions: {flexDirection: 'row'},
   action: {
     flex: 1,

@@ -110,6 +110,9 @@ export const historyOf = (child: Child, history: History) => history(child.id);
 export const hasRested = ({days}: Tally, rest: number, today: Day) =>
   days.every(day => today - day >= rest);
 
+export const playsOn = (day: Day, {byDay}: ChildHistory) =>
+  byDay.get(day)?.length ?? 0;
+
 export const daysNewestFirst = ({byDay}: ChildHistory) =>
   [...byDay.keys()].sort((a, b) => b - a);
 

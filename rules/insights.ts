@@ -4,7 +4,7 @@ import {range, sumOf} from '../utils/lists';
 import {SETTINGS, type Activity, type Catalogue} from './activity';
 import {timesPracticed} from './affinity';
 import {yearsOld} from './age';
-import {HIGH_RATING, type ChildHistory} from './history';
+import {HIGH_RATING, playsOn, type ChildHistory} from './history';
 import type {Child} from './records';
 
 const TOP = 3;
@@ -41,11 +41,11 @@ const practicedSkills = ({skills}: ChildHistory) =>
     ({plays}) => plays > 0,
   );
 
-const playsByWeek = ({byDay}: ChildHistory, today: Day) =>
+const playsByWeek = (past: ChildHistory, today: Day) =>
   range(WEEKS, 1 - WEEKS).map(weeks => {
     const monday = addDays(mondayOf(today), weeks * 7);
     const days = range(7).map(weekday => addDays(monday, weekday));
-    return {monday, plays: sumOf(days, day => byDay.get(day)?.length ?? 0)};
+    return {monday, plays: sumOf(days, day => playsOn(day, past))};
   });
 
 export type Insights = ReturnType<typeof insightsOf>;

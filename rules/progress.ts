@@ -22,7 +22,6 @@ export const progressWith = (
     supplies: [],
     steps: [],
     started: false,
-    upNext: [],
   };
 
 export const withoutProgress = (
@@ -51,7 +50,7 @@ export function withProgress(
 }
 
 const isUnderWay = ({started, supplies, steps, upNext}: Progress) =>
-  started || supplies.length + steps.length + upNext.length > 0;
+  started || upNext !== undefined || supplies.length + steps.length > 0;
 
 /** What the family was last in the middle of today. */
 export const unfinished = (all: readonly Progress[], today: Day) =>

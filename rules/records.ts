@@ -46,8 +46,8 @@ export type Progress = {
   steps: number[];
   /** Whether play mode has got past the supplies and safety. */
   started: boolean;
-  /** Ids of the activities that follow this one in a plan. */
-  upNext: string[];
+  /** In a plan, the ids of the activities that follow this one. */
+  upNext?: string[];
   /** When the timer runs out, while one is set. */
   timerEndsAt?: string;
 };

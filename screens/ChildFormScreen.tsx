@@ -13,6 +13,7 @@ import {useChild, useStored} from './Contexts/FamilyContext';
 import {useChildForm} from './hooks/useChildForm';
 import type {ScreenProps} from './routes';
 import {ChildFields} from './sections/children/ChildFields';
+import {TroubleNotices} from './sections/TroubleNotices';
 
 export function ChildFormScreen({navigation, route}: ScreenProps<'ChildForm'>) {
   const child = useChild(route.params?.childId);
@@ -36,6 +37,7 @@ export function ChildFormScreen({navigation, route}: ScreenProps<'ChildForm'>) {
         onBack={navigation.goBack}
       />
       <PageBody narrow>
+        <TroubleNotices />
         {full ? (
           <EmptyState
             emoji="🏡"

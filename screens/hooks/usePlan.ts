@@ -5,9 +5,23 @@ import {preferring} from '../../utils/lists';
 import {useFilters} from '../Contexts/FiltersContext';
 import {useRows} from '../Contexts/SuggestionsContext';
 
+/** A pin or a new entry reorders the suggestions, which is no reason to tear up a plan. */
+function useSteadyEligible() {
+  const {eligible} = useRows();
+  const [steady, setSteady] = useState(eligible);
+  const known = new Set(steady);
+  if (
+    eligible.length !== known.size ||
+    !eligible.every(activity => known.has(activity))
+  ) {
+    setSteady(eligible);
+  }
+  return steady;
+}
+
 /** A plan for this many minutes. The parent's swaps last until the plan's inputs change. */
 export function usePlan(minutes: number) {
-  const {eligible} = useRows();
+  const eligible = useSteadyEligible();
   const {moment} = useFilters();
   const [passedOver, setPassedOver] = useState<Activity[]>([]);
   const [edit, setEdit] = useState<{of: Activity[]; plan: Activity[]}>();

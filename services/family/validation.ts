@@ -84,7 +84,7 @@ export const isRecordOf: {[K in ListKey]: Guard<Family[K][number]>} = {
       supplies: v.array(identifier),
       steps: v.array(integer(0)),
       started: v.boolean(),
-      upNext: v.array(identifier),
+      upNext: v.optional(v.array(identifier)),
       timerEndsAt: v.optional(timestamp),
     }),
   ),

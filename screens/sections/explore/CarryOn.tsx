@@ -13,14 +13,14 @@ function Offer({activity}: {activity: Activity}) {
   const stack = useStack();
   const {text} = useTheme();
   const {progress, forget} = useProgress(activity.id);
-  const upNext = progress.upNext.length > 0 ? progress.upNext : undefined;
+  const {upNext} = progress;
   return (
     <Banner
       hue="green"
       emoji={activity.emoji}
       title="Carry on playing"
       detail={
-        upNext
+        upNext?.length
           ? `${activity.title}, then ${upNext.length} more`
           : activity.title
       }

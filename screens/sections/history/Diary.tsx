@@ -1,4 +1,4 @@
-import {memo, useCallback, useMemo, useState} from 'react';
+import {memo, useMemo, useState} from 'react';
 import {LinkButton} from '../../../components/Button';
 import {Calendar} from '../../../components/Calendar';
 import {Columns} from '../../../components/Columns';
@@ -11,13 +11,13 @@ import {useTheme} from '../../../components/useTheme';
 import {
   daysNewestFirst,
   entriesFrom,
+  playsOn,
   type ChildHistory,
 } from '../../../rules/history';
 import type {HistoryEntry} from '../../../rules/records';
 import {dayWrittenIn, nameOfDay, type Day} from '../../../utils/day';
-import {useStore} from '../../Contexts/FamilyContext';
 import {useCatalogue} from '../../Contexts/ServicesContext';
-import {useToasts} from '../../Contexts/ToastContext';
+import {useDeleteEntry} from '../../hooks/useDeleteEntry';
 import {useOpenActivity, useStack} from '../../routes';
 import {EditEntrySheet} from '../../sheets/EditEntrySheet';
 import {TroubleNotices} from '../TroubleNotices';
@@ -26,21 +26,21 @@ import {Streaks} from './Streaks';
 /** Entries are put in order a stretch at a time, as the parent scrolls. */
 const STRETCH = 100;
 
-function useDeleteEntry() {
-  const store = useStore();
-  const {attempt, offerUndo} = useToasts();
-  return useCallback(
-    async (entry: HistoryEntry) => {
-      const others = (history: readonly HistoryEntry[]) =>
-        history.filter(({id}) => id !== entry.id);
-      if (await attempt(store.update('history', others))) {
-        offerUndo('Entry deleted', () =>
-          store.update('history', history => others(history).concat(entry)),
-        );
-      }
-    },
-    [store, attempt, offerUndo],
-  );
+/** The calendar's day. It is let go when an entry is added to another, so that the new entry shows. */
+function useChosenDay(past: ChildHistory) {
+  const [chosen, setChosen] = useState<Day | null>(null);
+  const [before, setBefore] = useState(past);
+  if (past !== before) {
+    setBefore(past);
+    if (
+      chosen !== null &&
+      past.total - playsOn(chosen, past) >
+        before.total - playsOn(chosen, before)
+    ) {
+      setChosen(null);
+    }
+  }
+  return [chosen, setChosen] as const;
 }
 
 type Props = {past: ChildHistory; today: Day};
@@ -52,7 +52,7 @@ export const Diary = memo(({past, today}: Props) => {
   const deleteEntry = useDeleteEntry();
   const {activityById} = useCatalogue();
   const {teal} = useTheme().hues;
-  const [chosen, setChosen] = useState<Day | null>(null);
+  const [chosen, setChosen] = useChosenDay(past);
   const [wanted, setWanted] = useState(STRETCH);
   const [editing, setEditing] = useState<HistoryEntry | null>(null);
 
@@ -63,10 +63,6 @@ export const Diary = memo(({past, today}: Props) => {
   const entries = useMemo(
     () => entriesFrom(days, past, wanted),
     [days, past, wanted],
-  );
-  const playsOn = useCallback(
-    (day: Day) => past.byDay.get(day)?.length ?? 0,
-    [past],
   );
 
   const logPlay = {
@@ -114,7 +110,7 @@ export const Diary = memo(({past, today}: Props) => {
             <Calendar
               today={today}
               chosen={chosen}
-              playsOn={playsOn}
+              playsOn={day => playsOn(day, past)}
               onChoose={setChosen}
             />
           }
