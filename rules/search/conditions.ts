@@ -31,6 +31,12 @@ const during = (moment: Moment, kind = firm) =>
 const isQuiet = ({moments}: Activity) =>
   moments.includes('bedtime') || moments.includes('waiting');
 
+/** A game for a rainy day leads one that only happens to be indoors, like a lullaby. */
+function suitsADayIn({setting, keywords}: Activity): number {
+  const indoor = keywords.includes('rainy day') ? 1 : 0.8;
+  return {indoor, either: 0.7, outdoor: 0}[setting];
+}
+
 export const CONDITIONS: Record<keyof typeof CONDITION_PHRASES, Condition> = {
   nothingNeeded: during('nothing-needed'),
   energy: during('energy', soft),
@@ -41,9 +47,7 @@ export const CONDITIONS: Record<keyof typeof CONDITION_PHRASES, Condition> = {
   lyingDown: during('lying-down'),
   bath: during('bath'),
   quiet: soft('quiet', isQuiet),
-  indoor: soft('indoors', ({setting}) =>
-    setting === 'either' ? 0.7 : setting === 'indoor',
-  ),
+  indoor: soft('indoors', suitsADayIn),
   outdoor: soft('outdoors', ({setting}) =>
     setting === 'either' ? 0.3 : setting === 'outdoor',
   ),
@@ -53,6 +57,11 @@ export const CONDITIONS: Record<keyof typeof CONDITION_PHRASES, Condition> = {
   pair: soft(
     '2 players',
     ({playersMin, playersMax}) => playersMin <= 2 && playersMax >= 2,
+  ),
+  siblings: soft(
+    'siblings',
+    ({playersMin, playersMax, olderChild}) =>
+      playersMin <= 3 && playersMax >= 3 && (olderChild ? 1 : 0.5),
   ),
   group: soft(
     '3+ players',

@@ -1,54 +1,58 @@
 import {doubleMetaphone} from 'double-metaphone';
 import {distance} from 'fastest-levenshtein';
+import {areSideBySide, isOnOneRow} from './keyboard';
+import {SAME_START} from './vocabulary/spellings';
 import {ALPHABET, type WordIndex} from './wordIndex';
 
 /** What an unknown word may have been meant as. The lowest cost wins. */
 type Guess = {words: string[]; cost: number};
 
-/** In slips of one letter. */
+/** In slips of one letter. A slip costs half if the word sounds right or is expected. */
 const COST = {
   unfinished: 0.3,
   swapped: 0.8,
   firstLetter: 1.3,
   runTogether: 1.2,
   plural: 0.2,
-  soundsAlike: -0.6,
+  soundsAlike: -0.1,
+  rarity: 0.2,
   suitsNeighbor: -2,
 };
 
 /** By a word's count of sounds. The fewer it has, the more words share them by chance. */
 const SLIPS_BY_SOUNDS = [0, 0, 1, 2];
-
-/** Other spellings of the sound that a word begins with. */
-const SAME_START: Record<string, string[]> = {
-  a: ['e', 'o'],
-  c: ['k', 's'],
-  e: ['a', 'i'],
-  f: ['ph'],
-  g: ['j'],
-  i: ['e'],
-  j: ['g'],
-  k: ['c', 'q'],
-  n: ['kn'],
-  o: ['a'],
-  r: ['wr'],
-  s: ['ce', 'ci'],
-  u: ['o'],
-  z: ['s', 'x'],
-};
+const MOST_SLIPS = 4;
+/** Up to this many letters, a word is often one slip from another by chance. */
+const SHORT = 4;
 
 const has = (names: WordIndex, word: string) =>
   names.piecesWith(word).length > 0;
 
 /** Short words get no slack: nearly any three letters are one slip from a word. */
-const slipsAllowed = ({length}: string) => Math.min(Math.floor(length / 4), 2);
+const slipsAllowed = ({length}: string) =>
+  Math.min(Math.floor(length / SHORT), 2);
+
+/** A word that sounds right may be spelled further off: "dynosore". */
+const slipsAllowedBySound = ({length}: string, sound: string) =>
+  length < SHORT
+    ? 0
+    : Math.min(
+        Math.floor(length / 2) - (length < 6 ? 1 : 0),
+        SLIPS_BY_SOUNDS[sound.length] ?? MOST_SLIPS,
+      );
+
+/** A short word may lack a letter, or have the key beside the right one. Any other slip is chance. */
+function isLikelySlip(typed: string, word: string): boolean {
+  if (typed.length > SHORT || word.length > typed.length) {
+    return true;
+  }
+  const at = [...typed].findIndex((letter, i) => letter !== word[i]);
+  return word.length === typed.length && areSideBySide(typed[at], word[at]);
+}
 
 function misspelled(typed: string, names: WordIndex): Guess[] {
   const [sound] = doubleMetaphone(typed);
-
-  const allowedBySound =
-    slipsAllowed(typed) &&
-    Math.min(typed.length >> 1, SLIPS_BY_SOUNDS[sound.length] ?? 4);
+  const allowedBySound = slipsAllowedBySound(typed, sound);
   const guesses: Guess[] = [];
   for (const start of [typed[0], ...(SAME_START[typed[0]] ?? [])]) {
     const allowed = start === typed[0] ? slipsAllowed(typed) : 0;
@@ -58,8 +62,8 @@ function misspelled(typed: string, names: WordIndex): Guess[] {
           ? Infinity
           : distance(typed, word);
       if (slips <= allowedBySound && doubleMetaphone(word)[0] === sound) {
-        guesses.push({words: [word], cost: (slips + 1) / 2 + COST.soundsAlike});
-      } else if (slips <= allowed) {
+        guesses.push({words: [word], cost: slips / 2 + COST.soundsAlike});
+      } else if (slips <= allowed && isLikelySlip(typed, word)) {
         guesses.push({words: [word], cost: slips});
       }
     });
@@ -76,7 +80,7 @@ function mistyped(typed: string, names: WordIndex): Guess[] {
     (letter, i) => typed.slice(0, i) + letter + typed[i] + typed.slice(i + 2),
   );
   const starts =
-    typed.length < 5
+    typed.length <= SHORT
       ? []
       : ALPHABET.flatMap(letter => [letter + tail, letter + typed]).concat(
           tail,
@@ -135,6 +139,8 @@ function slippedInAnyNumber(typed: string, names: WordIndex): Guess[] {
   );
 }
 
+const isMash = (typed: string) => typed.length <= SHORT && isOnOneRow(typed);
+
 type Context = {
   isLast: boolean;
   /** The words that are known to stand beside this one's neighbors. */
@@ -151,7 +157,7 @@ export function guess(
   const parts = separate(typed, names);
   const guesses = [
     ...(isLast ? finished(typed, names) : []),
-    ...slippedInAnyNumber(typed, names),
+    ...(isMash(typed) ? [] : slippedInAnyNumber(typed, names)),
     ...expectedHere(typed, expected),
     ...(parts && makeSense(parts)
       ? [{words: parts, cost: COST.runTogether}]
@@ -160,7 +166,7 @@ export function guess(
   let best: Guess | null = null;
   for (const {words, cost} of guesses) {
     // Between equals, the word that more names use.
-    const rarity = 0.2 / names.piecesWith(words[0]).length;
+    const rarity = COST.rarity / names.piecesWith(words[0]).length;
     const total =
       cost + rarity + (expected.has(words[0]) ? COST.suitsNeighbor : 0);
     if (!best || total < best.cost) {

@@ -25,6 +25,8 @@ export type Meaning =
 export type Lexicon = {
   phrases: string[];
   meaningOf(words: readonly string[]): Meaning | undefined;
+  /** The words of a phrase that was typed as one, such as "teaparty". */
+  spaced(word: string): string[];
 };
 
 type Define = (said: string, meaning: Meaning) => void;
@@ -65,8 +67,10 @@ function defineTopics(define: Define, materials: readonly Material[]) {
     alias(`${word},${value}`, `${word},${value}`, NEARNESS.synonym);
   }
   for (const {id, label, aka} of materials) {
-    if (aka.length > 0) {
-      alias(folded([id, label]), folded(aka), NEARNESS.material);
+    // A label of several words is one thing: "baking soda" is not about baking.
+    const names = label.includes(' ') ? [label, ...aka] : aka;
+    if (names.length > 0) {
+      alias(folded([id, label]), folded(names), NEARNESS.material);
     }
   }
   for (const [words, said] of Object.entries(EQUIVALENTS)) {
@@ -86,6 +90,7 @@ const isArticle = (word: string) => ARTICLES.includes(word);
 /** Joins the tables. A phrase keeps its first meaning, but may name several topics. */
 export function createLexicon(materials: readonly Material[]): Lexicon {
   const phrases: string[] = [];
+  const phraseByKey = new Map<string, string>();
   const meanings = new Map<string, Meaning>();
   const define: Define = (said, meaning) =>
     listOf(said).forEach(phrase => {
@@ -94,6 +99,7 @@ export function createLexicon(materials: readonly Material[]): Lexicon {
       const first = meanings.get(key);
       if (!first) {
         meanings.set(key, meaning);
+        phraseByKey.set(key, phrase);
       } else if (
         first !== meaning &&
         first.kind === 'topic' &&
@@ -125,6 +131,7 @@ export function createLexicon(materials: readonly Material[]): Lexicon {
 
   return {
     phrases,
+    spaced: word => phraseByKey.get(word)?.split(' ') ?? [word],
     meaningOf: words =>
       lookUp(words) ??
       (words.slice(1, -1).some(isArticle)

@@ -23,6 +23,8 @@ type Candidate = {
 };
 
 const GROUP_SIZE = 8;
+/** Few enough that the game asked for is still among the first three. */
+const NEXT_BEST = 2;
 /** A match scoring less than this share of the best is a different thing. */
 const SHARE_OF_BEST = 0.55;
 const WEIGHT = {
@@ -32,9 +34,10 @@ const WEIGHT = {
   supply: -0.01,
   spread: 0.02,
 };
+/** Its multiples scatter evenly, so that neighbors in the catalogue don't tie together. */
 const GOLDEN_RATIO = 0.618034;
 
-const orAll = <T>(some: T[], all: T[]) => (some.length > 0 ? some : all);
+const isFitting = ({fits}: Candidate) => fits;
 
 /** Adds the topics up, the rarer ones counting for more. */
 function relevanceOf(topics: readonly Scores[], total: number): Scores {
@@ -56,7 +59,7 @@ function nearTheBest(candidates: Candidate[]): Candidate[] {
 /** Applies each soft condition that leaves something, and something for the child. */
 function narrow(all: Candidate[], conditions: readonly Condition[]) {
   let candidates = all;
-  const someFit = all.some(({fits}) => fits);
+  const someFit = all.some(isFitting);
   const kept = conditions.filter(({firm, degree}) => {
     const left = firm
       ? candidates
@@ -82,7 +85,8 @@ function bonusOf(
     bonus += WEIGHT.condition * conditions[i].degree(activity);
   }
   for (let i = 0; i < hints.length; i++) {
-    bonus += WEIGHT.hint * (hints[i].get(position) ?? 0);
+    const score = hints[i].get(position) ?? 0;
+    bonus += score >= ABOUT ? WEIGHT.hint * score : 0;
   }
   return bonus;
 }
@@ -113,40 +117,49 @@ export function rank(
   const {topics, without, hints, conditions} = criteria;
   const firm = conditions.filter(condition => condition.firm);
 
-  function candidatesAmong(
-    forEach: (consider: (score: number, position: number) => void) => void,
-  ) {
+  /** Adds an activity to `found` if nothing rules it out. */
+  function consider(found: Candidate[], position: number, score: number) {
+    const activity = activities[position];
+    if (
+      firm.every(({degree}) => degree(activity) > 0) &&
+      without.every(scores => !scores.has(position)) &&
+      scope.allowed(activity)
+    ) {
+      found.push({activity, position, fits: scope.fits(activity), score});
+    }
+  }
+
+  /** Those among the scored activities, or else among all of them. */
+  function candidatesOf(relevance?: Scores): Candidate[] {
     const found: Candidate[] = [];
-    forEach((score, position) => {
-      const activity = activities[position];
-      if (
-        firm.every(({degree}) => degree(activity) > 0) &&
-        without.every(scores => !scores.has(position)) &&
-        scope.allowed(activity)
-      ) {
-        found.push({activity, position, fits: scope.fits(activity), score});
-      }
-    });
-    return criteria.onlyFitting
-      ? orAll(
-          found.filter(({fits}) => fits),
-          found,
-        )
+    if (relevance) {
+      relevance.forEach((score, position) => consider(found, position, score));
+    } else {
+      activities.forEach((_, position) => consider(found, position, 0));
+    }
+    return criteria.onlyFitting && found.some(isFitting)
+      ? found.filter(isFitting)
       : found;
   }
 
   function shortlist(): Candidate[] {
-    const relevance = relevanceOf(topics, activities.length);
-    const onTopic = candidatesAmong(consider => relevance.forEach(consider));
+    const onTopic = candidatesOf(relevanceOf(topics, activities.length));
     const isAbout = ({position}: Candidate) =>
       topics.some(scores => (scores.get(position) ?? 0) >= ABOUT);
     if (onTopic.some(isAbout)) {
-      return nearTheBest(onTopic);
+      const best = nearTheBest(onTopic);
+      // When the best are all for other ages, the child gets the next best.
+      return best.some(isFitting)
+        ? best
+        : best.concat(
+            leaders(onTopic.filter(isFitting).filter(isAbout)).slice(
+              0,
+              NEXT_BEST,
+            ),
+          );
     }
     if (conditions.length + without.length > 0) {
-      return candidatesAmong(consider =>
-        activities.forEach((_, position) => consider(0, position)),
-      );
+      return candidatesOf();
     }
     return criteria.acceptsMentions ? nearTheBest(onTopic) : [];
   }

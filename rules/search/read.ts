@@ -69,15 +69,29 @@ export function createReader(dictionary: Dictionary, lexicon: Lexicon) {
     return {words, meaning: lexicon.meaningOf(words) ?? PLAIN_WORD, picture};
   }
 
+  const isInATitle = (words: readonly string[]) =>
+    [...dictionary.fieldsWith(words).values()].some(
+      fields => fields & FIELD.title,
+    );
+
+  /** Beside an unknown word, one that no title or table has is no better: "tax return". */
+  const countUnknown = (phrases: readonly Phrase[]) =>
+    phrases.every(({meaning}) => meaning)
+      ? 0
+      : phrases.filter(
+          ({words, meaning}) =>
+            !meaning ||
+            (meaning === PLAIN_WORD &&
+              !formsOf(words[0]).some(form => isInATitle([form]))),
+        ).length;
+
   /** A misspelled title is that game, even "Doctor's Office", which reads as a place. */
   const isTitle = (words: readonly string[]) =>
     words.length > 1 &&
     names
       .piecesWith(words[0])
       .some(name => name.words.join() === words.join()) &&
-    [...dictionary.fieldsWith(words).values()].some(
-      fields => fields & FIELD.title,
-    );
+    isInATitle(words);
 
   /** Null when too little of the query makes sense. */
   return function read(query: string): Wishes | null {
@@ -93,8 +107,9 @@ export function createReader(dictionary: Dictionary, lexicon: Lexicon) {
       ({words: [word], meaning}) =>
         word.length > 2 || (meaning && meaning !== PLAIN_WORD),
     );
-    const unknown = phrases.filter(({meaning}) => !meaning).length;
-    if (unknown + guesses / 2 > words.length - unknown) {
+    const unknown = countUnknown(phrases);
+    const understood = words.length - unknown - guesses / 2;
+    if (unknown > understood) {
       return null;
     }
     // Beside words that say what is wanted, an emoji is only decoration.

@@ -70,7 +70,9 @@ export function createSpeller(dictionary: Dictionary, lexicon: Lexicon) {
     ) {
       return [first + second + third, 3];
     }
-    const joined = [second, ...lookUp(second, soundAlikes)]
+    // A filler joins no sound-alike, or "the sea" would become "these".
+    const alikes = isFiller(first) ? [] : lookUp(second, soundAlikes);
+    const joined = [second, ...alikes]
       .map(end => first + end)
       .find(word => formsOf(word).length > 0);
     return joined && !goTogether(first, second) ? [joined, 2] : [first, 1];
@@ -87,7 +89,9 @@ export function createSpeller(dictionary: Dictionary, lexicon: Lexicon) {
       const alikes = lookUp(word, soundAlikes);
       const needsGuess = !isKnown(word) && GUESSABLE.test(word);
       if (!needsGuess && alikes.length === 0) {
-        words.push(word);
+        words.push(
+          ...(formsOf(word).length > 0 ? [word] : lexicon.spaced(word)),
+        );
         continue;
       }
       const expected = new Set([

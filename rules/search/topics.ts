@@ -39,9 +39,11 @@ const THEME_SCORES = {
 };
 const OWN_PICTURE = 1;
 const OTHER_ENDING = 0.9;
+const SECOND_SIGN = 0.15;
 
 /** A second sign adds a little, so that many faint ones don't outweigh a title. */
-const combine = (a: number, b: number) => (a > b ? a + b * 0.15 : b + a * 0.15);
+const combine = (a: number, b: number) =>
+  a > b ? a + b * SECOND_SIGN : b + a * SECOND_SIGN;
 
 const scoreByFields: number[] = new Array(FIELD_MASK + 1);
 const scoreOfFields = (fields: number) =>

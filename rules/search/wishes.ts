@@ -30,6 +30,12 @@ const insteadOf = ({said, instead}: LeftOut): Topic => ({
 const opposite = ({label, degree}: Condition) =>
   soft(`not ${label}`, activity => degree(activity) < 0.5);
 
+const SETTINGS = [CONDITIONS.indoor, CONDITIONS.outdoor];
+
+/** A condition counts once, and so does a setting: "too wet to play outside" is indoors. */
+const overrules = (earlier: Condition, later: Condition) =>
+  earlier === later || (SETTINGS.includes(earlier) && SETTINGS.includes(later));
+
 function addWish(
   wishes: Wishes,
   {words, meaning, picture}: Phrase,
@@ -47,7 +53,7 @@ function addWish(
     // "Hates the bath" rules no moment out.
     if (negated && !condition.firm) {
       wishes.conditions.push(opposite(condition));
-    } else if (!wishes.conditions.includes(condition)) {
+    } else if (!wishes.conditions.some(said => overrules(said, condition))) {
       wishes.conditions.push(condition);
       wishes.hints.push(topic);
     }

@@ -101,6 +101,17 @@ test.each([
   },
 );
 
+test.each([
+  ['under the sea', 3, about(/\bsea\b/i)],
+  ["grandmother's footsteps", 6, about(/Red Light/)],
+  ['pass the parcel', 3, about(/Hot Potato/)],
+  ['hide and seek', 1, about(/Peek/)],
+  ['hideandseek', 6, about(/Hide-and-Seek/)],
+  ['bluey', 3, teaches('Imagination')],
+])('%s finds a fitting game at age %i', (query, age, accepts) => {
+  expect(firstCards(query, age).filter(suits(age)).some(accepts)).toBe(true);
+});
+
 test.each(LEFT_OUT.map(thing => [listOf(thing.said)[0], thing]))(
   '%s is explained by each of its names, with games for every age',
   (name, {said, why}) => {

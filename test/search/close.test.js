@@ -103,6 +103,9 @@ test.each([
   ['torch', '“flashlight”'],
   ['shaddow pupets', '“shadow puppets”'],
   ['cups for 14 months while I cook', '“cups” · age 1 · While I cook'],
+  ['too hot to go outside', 'indoors'],
+  ['20 minutes of peace', 'up to 20 min · independent play'],
+  ['wirm', '“worm”'],
   ['crafts without glue', '“arts and crafts” · no glue'],
 ])('%s is read as %s', (query, reading) => {
   expect(find(query).close.reading).toBe(reading);
@@ -116,6 +119,22 @@ test('a typed age holds, even when nothing on the topic is that young', () => {
 
 test('a time gives way to the topic, and leaves the reading', () => {
   expect(find('quick hopscotch').close.reading).toBe('“hopscotch”');
+});
+
+test('when the best matches are for other ages, the child gets the next best first', () => {
+  const search = searching([
+    {title: 'Freeze Dance', ageMin: 3},
+    {title: 'Scarf Dance'},
+  ]);
+  const at = age => titles(search('freeze dances', {age}).close.activities);
+  expect(at(4)).toEqual(['Freeze Dance']);
+  expect(at(1)).toEqual(['Scarf Dance', 'Freeze Dance']);
+});
+
+test('beside an unknown word, only a word of a title or a table counts', () => {
+  const search = searching([{title: 'Babble', keywords: ['serve and return']}]);
+  expect(search('mortgage return').close).toBeNull();
+  expect(titles(search('pokemon babble').close.activities)).toEqual(['Babble']);
 });
 
 test('what is ruled out stays out', () => {
@@ -133,6 +152,8 @@ test.each([
   'xyzzy blorp',
   '98765',
   'zz',
+  'wert',
+  'cufs',
   'wormcups',
   '折り紙',
   '💩',

@@ -35,4 +35,4 @@ say:
 easier: Reach a hand deep inside and wiggle it, so they only need to come a short way.
 harder: Ask for a trip in reverse, feet first.
 olderChild: Go through first like a train, tooting for the little one to follow.
-keywords: [cardboard boxes, crawling, rainy day, play tunnel]
+keywords: [cardboard boxes, crawling, rainy day, play tunnel, obstacle course]

@@ -33,4 +33,4 @@ say:
 easier: Offer just one flat leg to cross.
 harder: Bend your knees into an arch, so the route goes over your tummy and back under your legs.
 olderChild: Creep over the log's ankles so lightly that it never creaks.
-keywords: [tired parent, crawling, floor play, roughhousing]
+keywords: [tired parent, crawling, floor play, roughhousing, obstacle course]

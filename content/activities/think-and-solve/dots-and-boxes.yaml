@@ -38,7 +38,7 @@ say:
 easier: Use three rows of three dots.
 harder: Use six rows of six, and look for the shortest chain to give away.
 olderChild: null
-keywords: [squares, pen and paper, restaurant, airplane, strategy games]
+keywords: [squares, pen and paper, restaurant, flight, strategy games]
 exceptions:
   - word: box
     reason: The boxes are squares drawn on paper.

@@ -35,4 +35,5 @@ say:
 easier: Keep the bear within arm's reach, half tucked behind your back.
 harder: Sing a short song between the sneaking off and the search.
 olderChild: Sneak Teddy into place, and give a soft growl whenever the little one needs a clue.
-keywords: [find the toy, teddy bear, object permanence, baby games]
+keywords:
+  [find the toy, teddy bear, object permanence, baby games, treasure hunt]

@@ -1,4 +1,4 @@
-/** What the catalogue has, then the things it doesn't stock that come near it. */
+/** What the catalogue has, then the things and games it lacks that come near it. */
 export const EQUIVALENTS: Record<string, string> = {
   ball: `tennis ball, ping pong ball, bouncy ball, golf ball, ball pit,
     frisbee`,
@@ -21,6 +21,8 @@ export const EQUIVALENTS: Record<string, string> = {
     xylophone, guitar, piano, rattle`,
   flashlight: `glow stick, glow in the dark, fairy lights, lantern,
     light table, light box, headlamp`,
+  'hide and seek': 'sardines, manhunt, kick the can, marco polo',
+  'hot potato, pass the shoe, unwrapping': 'pass the parcel',
   ice: 'ice cube, frozen',
   'leaves, nature hunt': 'pine cone, acorn, conker, chestnut',
   'obstacle course': `stepping stones, balance beam, play tunnel, soft play,
@@ -34,6 +36,7 @@ export const EQUIVALENTS: Record<string, string> = {
     butcher paper, index card, envelope`,
   'paper towels': 'coffee filter, napkin, wet wipe, baby wipe',
   'parachute, bed sheet': 'parachute',
+  'peekaboo, peeking': 'hide and seek',
   'plastic bottle': `jar, mason jar, jam jar, milk jug, milk carton,
     soda bottle`,
   'plastic cup': 'paper cup, solo cup, yogurt pot',
@@ -51,9 +54,12 @@ export const EQUIVALENTS: Record<string, string> = {
   stones: 'shell, seashell, gem',
   'string, yarn': `pipe cleaner, chenille stem, shoelace, rubber band,
     elastic band, streamer`,
+  'tag, chase': `stuck in the mud, british bulldog, red rover, capture the flag,
+    sharks and minnows, cops and robbers`,
   tape: 'washi tape, duct tape, scotch tape',
   threading: 'bead, pony bead, bracelet, necklace, lacing, sewing, jewelry',
   'tray, sensory bin': `tuff tray, tuff spot, tough tray, sensory table,
     sensory tray, sensory tub`,
+  'waiting room': 'supermarket, grocery store',
   water: 'hose, sprinkler, water gun, water pistol, squirt gun, spray bottle',
 };

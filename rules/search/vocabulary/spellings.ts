@@ -91,3 +91,21 @@ export const SOUND_ALIKES = [
   'weather, whether',
   'wood, would',
 ];
+
+/** Other spellings of the sound that a word begins with. */
+export const SAME_START: Record<string, string[]> = {
+  a: ['e', 'o'],
+  c: ['k', 's'],
+  e: ['a', 'i'],
+  f: ['ph'],
+  g: ['j'],
+  i: ['e'],
+  j: ['g'],
+  k: ['c', 'q'],
+  n: ['kn'],
+  o: ['a'],
+  r: ['wr'],
+  s: ['ce', 'ci'],
+  u: ['o'],
+  z: ['s', 'x'],
+};

@@ -42,7 +42,7 @@ export const SUBJECTS: Theme[] = [
   },
   {
     name: 'building',
-    said: 'engineering, construct, architecture',
+    said: 'engineering, construct, architecture, minecraft',
     skills: ['Building'],
   },
   {
@@ -61,14 +61,15 @@ export const SUBJECTS: Theme[] = [
     name: 'letters',
     said: `letter, alphabet, abc, phonics, literacy, spelling, sight word,
       writing, handwriting, letter sound, letter recognition, cvc, cvc word,
-      learn to read`,
+      learn to read, alphablocks`,
     words: 'letter, alphabet, phonics',
     skills: ['Sounds and letters'],
   },
   {
     name: 'numbers',
     said: `number, math, mathematics, numeracy, 123, arithmetic, addition,
-      adding, subtraction, subtracting, sums, times tables, number recognition`,
+      adding, subtraction, subtracting, sums, times tables, number recognition,
+      numberblocks`,
     words: 'number, math, count',
     skills: ['Counting'],
     category: 'Numbers and shapes',
@@ -110,7 +111,8 @@ export const SUBJECTS: Theme[] = [
   {
     name: 'songs and rhymes',
     said: `song, sing, nursery rhyme, nursery song, action song, action rhyme,
-      sing along, fingerplay, karaoke, circle time`,
+      sing along, fingerplay, karaoke, circle time, cocomelon, ms rachel,
+      miss rachel`,
     words: 'nursery rhyme, song',
     skills: ['Singing'],
   },

@@ -51,10 +51,14 @@ export const THEMES: Theme[] = [
   {
     name: 'the sea',
     said: `sea, ocean, under the sea, underwater, sea creature, shark, whale,
-      dolphin, octopus, mermaid`,
+      dolphin, octopus, mermaid, baby shark, moana, nemo, octonauts`,
     words: 'sea, ocean, fish, shark, aquarium, crab',
   },
-  {name: 'the beach', said: 'beach, seaside', words: 'sand, sandcastle'},
+  {
+    name: 'the beach',
+    said: 'beach, seaside',
+    words: 'sand, sandcastle, barefoot',
+  },
   {
     name: 'cars and trucks',
     said: `cars, toy car, race car, vehicle, transport, transportation, truck,
@@ -70,7 +74,8 @@ export const THEMES: Theme[] = [
   {name: 'car', said: 'car, driving, journey', moment: 'car'},
   {
     name: 'trains',
-    said: 'train, railway, railroad, choo choo, locomotive',
+    said: `train, railway, railroad, choo choo, locomotive, brio, thomas,
+      thomas the tank engine`,
     words: 'train',
   },
   {
@@ -89,8 +94,15 @@ export const THEMES: Theme[] = [
   {
     name: 'heroes',
     said: `superhero, superheroes, hero, heroes, spiderman, batman, superman,
-      paw patrol, ninja, police`,
+      spidey, pj masks, avengers, paw patrol, fireman sam, ninja, police`,
     words: 'superhero, hero, rescue, ninja, firefighter',
+  },
+  {
+    name: 'pretend play',
+    said: `bluey, peppa, peppa pig, hey duggee, daniel tiger, sesame street,
+      elmo, mickey mouse, paddington`,
+    words: 'role play',
+    skills: ['Imagination'],
   },
   {name: 'pirates', said: 'pirate', words: 'treasure hunt, treasure map, ship'},
   {
