@@ -75,6 +75,6 @@ export function PageList<T>({
 }
 
 const styles = StyleSheet.create({
-  above: {paddingTop: SPACE.lg, paddingBottom: SPACE.xs},
+  above: {paddingTop: SPACE.lg},
   row: {paddingBottom: SPACE.md},
 });

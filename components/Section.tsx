@@ -12,7 +12,7 @@ type Props = {title: string; aside?: ReactNode; children?: ReactNode};
 /** A titled stretch of the page. */
 export function Section({title, aside, children}: Props) {
   return (
-    <Stack gap="xs" role="group" aria-label={title}>
+    <Stack role="group" aria-label={title}>
       <Row wrap style={styles.titleRow}>
         <Text role="heading" kind="section" style={styles.title}>
           {title}
@@ -66,7 +66,7 @@ export function SectionCard({
 }
 
 const styles = StyleSheet.create({
-  titleRow: {minHeight: TARGET},
+  titleRow: {minHeight: TARGET, alignContent: 'center'},
   title: {flexShrink: 1, marginRight: 'auto'},
   card: {padding: SPACE.gutter, borderRadius: RADIUS.section},
   striped: {borderLeftWidth: 5, paddingLeft: SPACE.gutter - 5},

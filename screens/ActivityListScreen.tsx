@@ -124,5 +124,5 @@ export function ActivityListScreen({
 }
 
 const styles = StyleSheet.create({
-  status: {justifyContent: 'space-between', paddingBottom: SPACE.sm},
+  status: {justifyContent: 'space-between', paddingBottom: SPACE.md},
 });

@@ -112,7 +112,6 @@ export const MoreRows = memo(({rows}: Props) => {
 
   return (
     <>
-      {anyMatch && <Quick rows={rows} />}
       {anyMatch && (
         <Banner
           hue="teal"
@@ -122,6 +121,7 @@ export const MoreRows = memo(({rows}: Props) => {
           onPress={() => stack.navigate('Plan')}
         />
       )}
+      {anyMatch && <Quick rows={rows} />}
       {rows.playAgain.length > 0 && (
         <Preview rows={rows} row="playAgain">
           {shown => <ActivityShelf activities={shown} />}

@@ -75,7 +75,7 @@ export const Diary = memo(({past, today}: Props) => {
     const startsDay =
       index > 0 && day !== dayWrittenIn(entries[index - 1].completedAt);
     return (
-      <Stack key={entry.id} gap="xs">
+      <Stack key={entry.id}>
         {startsDay && <Section title={nameOfDay(day, today)} />}
         <EntryCard
           entry={entry}
