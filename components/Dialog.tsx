@@ -3,29 +3,18 @@ import {RADIUS, SPACE} from '../config/scales';
 import type {Hue} from '../config/theme';
 import {Problem} from './Announced';
 import {Button, type Action} from './Button';
-import {Emoji} from './Emoji';
 import {Row, Stack} from './Layout';
-import {Text} from './Text';
+import {Message, type MessageProps} from './Message';
 import {useTheme} from './useTheme';
 
-type Props = {
-  emoji: string;
-  title: string;
-  detail: string;
+type Props = MessageProps & {
   problem?: string | null;
   confirm: Action & {hue?: Hue};
   cancel: Action;
 };
 
 /** A question that is asked for as long as it is rendered. The safe answer comes first. */
-export function Dialog({
-  emoji,
-  title,
-  detail,
-  problem = null,
-  confirm,
-  cancel,
-}: Props) {
+export function Dialog({problem = null, confirm, cancel, ...message}: Props) {
   const {card, scrim} = useTheme();
   return (
     <Modal
@@ -40,13 +29,7 @@ export function Dialog({
         style={{backgroundColor: scrim}}
         contentContainerStyle={styles.backdrop}>
         <Stack gap="md" style={[styles.dialog, {backgroundColor: card}]}>
-          <Emoji size={44}>{emoji}</Emoji>
-          <Text role="heading" kind="value" centered>
-            {title}
-          </Text>
-          <Text muted centered>
-            {detail}
-          </Text>
+          <Message size={44} {...message} />
           <Problem>{problem}</Problem>
           <Row wrap>
             <Button outline grow={1} {...cancel} />

@@ -4,27 +4,19 @@ import type {Hue} from '../config/theme';
 import {Button, type Action} from './Button';
 import {Emoji} from './Emoji';
 import {Row, Stack} from './Layout';
+import {Message, type MessageProps} from './Message';
 import {Text} from './Text';
 import {useTheme} from './useTheme';
 
-type Props = {
-  emoji: string;
-  title: string;
-  detail: string;
+type Props = MessageProps & {
   hue?: Hue;
   action?: Action;
 };
 
-export function EmptyState({emoji, title, detail, hue, action}: Props) {
+export function EmptyState({hue, action, ...message}: Props) {
   return (
     <Stack gap="md" centered style={styles.empty}>
-      <Emoji size={80}>{emoji}</Emoji>
-      <Text role="heading" kind="value" centered>
-        {title}
-      </Text>
-      <Text muted centered>
-        {detail}
-      </Text>
+      <Message size={80} {...message} />
       {action && (
         <Stack style={styles.action}>
           <Button hue={hue} {...action} />

@@ -19,8 +19,8 @@ export const MATERIAL_GROUPS = [
 export type Difficulty = (typeof DIFFICULTIES)[number];
 export type Setting = (typeof SETTINGS)[number];
 export type Mess = (typeof MESS_LEVELS)[number];
-export type AdultRole = (typeof ADULT_ROLES)[number];
-export type MaterialGroup = (typeof MATERIAL_GROUPS)[number];
+type AdultRole = (typeof ADULT_ROLES)[number];
+type MaterialGroup = (typeof MATERIAL_GROUPS)[number];
 
 export type Supply = {
   materialId: string;

@@ -7,7 +7,7 @@ export const DURATIONS = ['0-10', '10-30', '30-60', '60+'] as const;
 export const PLAYER_COUNTS = ['1', '2', '3+'] as const;
 
 export type Duration = (typeof DURATIONS)[number];
-export type PlayerCount = (typeof PLAYER_COUNTS)[number];
+type PlayerCount = (typeof PLAYER_COUNTS)[number];
 
 export type FilterState = {
   ageRange: [number, number];

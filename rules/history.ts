@@ -117,7 +117,7 @@ export const daysNewestFirst = ({byDay}: ChildHistory) =>
   [...byDay.keys()].sort((a, b) => b - a);
 
 /** Newest first; of two saved for the same instant, the later one saved. */
-export const entriesOn = (day: Day, {byDay}: ChildHistory) =>
+const entriesOn = (day: Day, {byDay}: ChildHistory) =>
   [...(byDay.get(day) ?? [])]
     .reverse()
     .sort((a, b) => instantOf(b) - instantOf(a));

@@ -1,6 +1,6 @@
 import {createFamilyStore} from '../../services/family/store';
 
-export const AT = '2027-01-07T18:30:00.000+08:00';
+const AT = '2027-01-07T18:30:00.000+08:00';
 
 export const child = (id, name) => ({
   id,
