@@ -21,7 +21,7 @@ export function Dialog({problem = null, confirm, cancel, ...message}: Props) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      aria-label={title}
+      aria-label={message.title}
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={cancel.onPress}>
       <ScrollView

@@ -2,7 +2,7 @@ import {useEffect} from 'react';
 import {Button} from '../components/Button';
 import {Disc} from '../components/Disc';
 import {Emoji} from '../components/Emoji';
-import {HeaderCurve, Hero} from '../components/Header';
+import {HeaderCurve, Hero} from '../components/HeaderCurve';
 import {Stack} from '../components/Layout';
 import {Page, PageBody, PageFooter} from '../components/Page';
 import {Text} from '../components/Text';

@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {Avatar} from '../../components/Avatar';
-import {HeaderPill} from '../../components/Header';
+import {HeaderPill} from '../../components/HeaderButtons';
 import type {Hue} from '../../config/theme';
 import {yearsOld} from '../../rules/age';
 import {shortName} from '../../utils/names';

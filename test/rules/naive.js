@@ -9,7 +9,7 @@ export const mean = numbers =>
 export const daysSince = ({completedAt}) =>
   (new Date(TODAY_DATE) - new Date(completedAt.split('T')[0])) / 86_400_000;
 
-export function ageOf({birthYear, birthMonth}) {
+function ageOf({birthYear, birthMonth}) {
   const months = (YEAR - birthYear) * 12 + MONTH - birthMonth;
   return Math.min(7, Math.max(1, Math.floor(months / 12)));
 }
@@ -66,7 +66,7 @@ export function fitsEveryone(activity, players) {
   );
 }
 
-export const maySuggest = (activity, {players, entries, dismissals}) =>
+const maySuggest = (activity, {players, entries, dismissals}) =>
   fitsEveryone(activity, players) &&
   players.every(
     child =>

@@ -1,7 +1,7 @@
 import {factsOf} from '../../../components/activityFacts';
 import {Disc} from '../../../components/Disc';
 import {Emoji} from '../../../components/Emoji';
-import {Hero} from '../../../components/Header';
+import {Hero} from '../../../components/HeaderCurve';
 import {Row, Stack} from '../../../components/Layout';
 import {Pill} from '../../../components/Pill';
 import {Text} from '../../../components/Text';

@@ -1,4 +1,4 @@
-import {HeaderPill} from '../../../components/Header';
+import {HeaderPill} from '../../../components/HeaderButtons';
 import type {Hue} from '../../../config/theme';
 import type {Favorite} from '../../../rules/records';
 import {timestampOf} from '../../../utils/day';

@@ -1,7 +1,8 @@
 import {memo, useState, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Disc} from '../../../components/Disc';
-import {HeaderCurve, HeaderTitle} from '../../../components/Header';
+import {HeaderTitle} from '../../../components/Header';
+import {HeaderCurve} from '../../../components/HeaderCurve';
 import {Row} from '../../../components/Layout';
 import {Tap} from '../../../components/Tap';
 import {Text} from '../../../components/Text';
