@@ -1,6 +1,10 @@
 import catalogue from '../../assets/catalogue/activities.json';
+import stock from '../../assets/catalogue/materials.json';
 
 export const {activities} = catalogue;
+export const {materials} = stock;
+
+export const materialOf = id => materials.find(material => material.id === id);
 
 /** The tests' clock: a Wednesday afternoon in Los Angeles, the tests' time zone. */
 export const NOW = new Date('2027-06-16T15:00:00-07:00');
@@ -18,6 +22,26 @@ export function activityWhere(test) {
 
 export const fitsAge = (activity, age) =>
   activity.ageMin <= age && age <= activity.ageMax;
+
+/** With no water, heat or road, play mode shows one step at a time. */
+export const goesStepByStep = ({hazards}) =>
+  !hazards.some(hazard => ['W-water', 'W-heat', 'W-road'].includes(hazard));
+
+/** Whether a word starts this way in any of the fields that exact search reads. */
+export const mentions =
+  prefix =>
+  ({title, description, skills, supplies}) =>
+    [
+      title,
+      description,
+      ...skills,
+      ...supplies.flatMap(({label, materialId}) => [
+        label,
+        materialOf(materialId).label,
+      ]),
+    ].some(text => new RegExp(`\\b${prefix}`, 'i').test(text));
+
+export const idsOf = records => records.map(({id}) => id).sort();
 
 export function childAged(name, years, months = 2) {
   const born = new Date(Date.UTC(2027 - years, 5 - months));
@@ -58,3 +82,12 @@ export const familyOf = ({children = [], settings, ...rest} = {}) => ({
   },
   ...rest,
 });
+
+/** The same, with all of its children chosen to play together. */
+export const togetherOf = records =>
+  familyOf({
+    ...records,
+    settings: {companionIds: records.children.slice(1).map(({id}) => id)},
+  });
+
+export const pinOf = ({id}) => ({activityId: id, pinnedAt: NOW.toISOString()});

@@ -1,7 +1,13 @@
+/* global DOMException, localStorage, sessionStorage, Storage */
 import {test as base, expect} from '@playwright/test';
 import {activities, NOW} from '../../support/families';
 
 export {expect};
+
+const activityLabeled = label =>
+  activities.find(({title, durationMin}) =>
+    label.startsWith(`${title}, ${durationMin} min`),
+  );
 
 /** The app as a parent meets it. Only what is on screen is found. */
 function appOn(page) {
@@ -51,11 +57,7 @@ function appOn(page) {
       const labels = await cards(section).evaluateAll(all =>
         all.map(card => card.ariaLabel),
       );
-      return labels.map(label =>
-        activities.find(({title, durationMin}) =>
-          label.startsWith(`${title}, ${durationMin} min`),
-        ),
-      );
+      return labels.map(activityLabeled);
     },
 
     stored: key =>
@@ -76,6 +78,102 @@ function appOn(page) {
   };
 }
 
+/** Runs in the page. It moves a screen at a time, and only onto rows that are drawn. */
+function readAndScroll(cards) {
+  const listed = cards.filter(card => !card.closest('[role=group]'));
+  let scroller = listed.at(-1);
+  if (scroller?.getBoundingClientRect().top > window.innerHeight * 1.5) {
+    while (window.getComputedStyle(scroller).overflowY !== 'auto') {
+      scroller = scroller.parentElement;
+    }
+    scroller.scrollTop += scroller.clientHeight;
+  }
+  return listed.map(card => card.ariaLabel);
+}
+
+/** Reading the lists. */
+function listsOn(page, app) {
+  const listSize = (within = page) =>
+    within.getByRole('status').filter({hasText: /^\d+ activit(y|ies)$/});
+
+  return {
+    listSize,
+    card: ({title}, section) =>
+      app.cards(section).filter({has: app.text(title)}),
+    entries: () =>
+      page.getByRole('button').and(page.getByTestId('history-entry')),
+
+    /** Scrolls the page's own list to its end, and gives every activity that went by. */
+    async everyListed() {
+      const size = parseInt(await listSize().textContent(), 10);
+      const seen = new Set();
+      const readOn = async () => {
+        const labels = await app.cards().evaluateAll(readAndScroll);
+        labels.forEach(label => seen.add(label));
+        return seen.size;
+      };
+      await expect.poll(readOn, {intervals: [50], timeout: 60_000}).toBe(size);
+      return [...seen].map(activityLabeled);
+    },
+  };
+}
+
+/** What a parent does in more than one feature. */
+function errandsOn(page, app) {
+  const sheet = page.getByRole('dialog');
+  const setVisibility = state =>
+    page.evaluate(value => {
+      Object.defineProperty(document, 'visibilityState', {
+        value,
+        configurable: true,
+      });
+      document.dispatchEvent(new Event('visibilitychange'));
+    }, state);
+
+  async function closeSheetWith(button) {
+    await app.tap(button);
+    await expect(sheet).toHaveCount(0);
+  }
+
+  return {
+    sheet,
+    closeSheetWith,
+    heading: name => app.control(name, 'heading'),
+    goTo: tab => app.tap(tab, 'tab'),
+
+    /** Ticks these chips in the Filters sheet, and applies them. */
+    async filterBy(...chips) {
+      await app.tap(/^Filters/);
+      for (const name of chips) {
+        await sheet.getByRole('checkbox', {name, exact: true}).click();
+      }
+      await closeSheetWith('Apply');
+    },
+
+    async describeChild(name, month, year) {
+      await app.control('Name or nickname', 'textbox').fill(name);
+      await app.control('Birth month', 'combobox').selectOption(month);
+      await app.control('Birth year', 'combobox').selectOption(`${year}`);
+    },
+
+    /** Waits for the dice to land, and gives its pick. */
+    async rolled() {
+      await expect(app.text('How about this one?')).toBeVisible();
+      const [pick] = await app.activitiesIn();
+      return pick;
+    },
+
+    sendToBackground: () => setVisibility('hidden'),
+    bringToFront: () => setVisibility('visible'),
+
+    /** As on a phone, none of the timers have run meanwhile. */
+    async resumeAt(time) {
+      await page.clock.setSystemTime(time);
+      await setVisibility('visible');
+    },
+  };
+}
+
 /** Every test also fails on a console error, or on a request that leaves the page's origin. */
 export const test = base.extend({
   app: async ({page, baseURL}, provide) => {
@@ -90,7 +188,8 @@ export const test = base.extend({
       request =>
         request.url().startsWith(baseURL) || faults.push(request.url()),
     );
-    await provide(appOn(page));
+    const app = appOn(page);
+    await provide({...app, ...listsOn(page, app), ...errandsOn(page, app)});
     expect(faults).toEqual([]);
   },
 });
