@@ -5,6 +5,12 @@ import {counted, span} from '../utils/phrases';
 /** Cards mention setup only when it takes longer than this many minutes. */
 const SLIGHT_SETUP = 2;
 
+function settingLabel({setting, weather}: Activity) {
+  const label =
+    setting === 'either' ? 'In or out' : SETTING_LABELS[setting].label;
+  return weather ? `${label}, needs ${weather}` : label;
+}
+
 function setupLabel(minutes: number) {
   if (minutes >= 60) {
     return `Start ${counted(Math.ceil(minutes / 60), 'hour')} ahead`;
@@ -25,7 +31,7 @@ export function factsOf(activity: Activity) {
     },
     setting: {
       emoji: SETTING_LABELS[setting].emoji,
-      label: setting === 'either' ? 'In or out' : SETTING_LABELS[setting].label,
+      label: settingLabel(activity),
     },
     mess: {
       emoji: MESS_LABELS[mess].emoji,

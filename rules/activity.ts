@@ -6,6 +6,13 @@ export const SETTINGS = ['indoor', 'outdoor', 'either'] as const;
 export const MESS_LEVELS = ['low', 'medium', 'high'] as const;
 export const ADULT_ROLES = ['leads', 'joins', 'nearby'] as const;
 export const LONG_KINDS = ['outing', 'project'] as const;
+export const WEATHER = [
+  'snow',
+  'rain',
+  'sunshine',
+  'warmth',
+  'nightfall',
+] as const;
 export const MATERIAL_GROUPS = [
   'home',
   'toys',
@@ -46,6 +53,8 @@ export type Activity = {
   durationMin: number;
   setupMin: number;
   long?: (typeof LONG_KINDS)[number];
+  /** What it has to wait for outside. */
+  weather?: (typeof WEATHER)[number];
   difficulty: Difficulty;
   setting: Setting;
   playersMin: number;

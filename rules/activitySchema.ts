@@ -9,6 +9,7 @@ import {
   MATERIAL_GROUPS,
   MESS_LEVELS,
   SETTINGS,
+  WEATHER,
 } from './activity';
 
 const wholeNumber = (least: number) =>
@@ -40,6 +41,7 @@ export const activitySchema = v.object({
   durationMin: wholeNumber(1),
   setupMin: wholeNumber(0),
   long: v.optional(v.picklist(LONG_KINDS)),
+  weather: v.optional(v.picklist(WEATHER)),
   difficulty: v.picklist(DIFFICULTIES),
   setting: v.picklist(SETTINGS),
   playersMin: wholeNumber(1),

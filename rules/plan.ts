@@ -28,11 +28,12 @@ export const fillsTheTime = (plan: readonly Activity[], minutes: number) =>
 /**
  * Outings and walks leave the place, and so do the bath and the car unless
  * chosen. A car game also written for the chosen moment, as I Spy is for
- * waiting, needs no car there.
+ * waiting, needs no car there. A plan is for now, so it can't count on the weather.
  */
 const candidatesFor = ({eligible, moment}: PlanRequest) =>
   eligible.filter(
-    ({long, hazards, moments}) =>
+    ({long, weather, hazards, moments}) =>
+      !weather &&
       long !== 'outing' &&
       !hazards.includes('W-road') &&
       (!moments.includes('bath') || moment === 'bath') &&

@@ -8,10 +8,11 @@ import {log} from '../utils/log';
 const playableActivity = v.pipe(
   activitySchema,
   v.check(
-    ({ageMin, ageMax, playersMin, playersMax, steps, safety}) =>
+    ({ageMin, ageMax, playersMin, playersMax, steps, say, safety}) =>
       ageMin <= ageMax &&
       playersMin <= playersMax &&
       steps.length > 0 &&
+      say.length > 0 &&
       safety.length > 0,
   ),
 );

@@ -51,6 +51,7 @@ const traits = fc.record({
   moments: fc.subarray([...WRITTEN_MOMENTS], {maxLength: 2}),
   hazards: sometimes(fc.constant(['W-road']), []),
   long: sometimes(oneOf(['outing', 'project']), undefined),
+  weather: sometimes(fc.constant('snow'), undefined),
   supplies,
 });
 

@@ -26,6 +26,7 @@ const RULES = {
     !plan.some(one => one.setting === 'outdoor'),
   'no outing or walk': plan =>
     !plan.some(one => one.long === 'outing' || one.hazards.includes('W-road')),
+  'nothing that waits on the weather': plan => !plan.some(one => one.weather),
   'no bath unless chosen': (plan, {moment}) =>
     moment === 'bath' || !plan.some(isFor('bath')),
   'no car game unless it is for the chosen moment': (plan, {moment}) =>

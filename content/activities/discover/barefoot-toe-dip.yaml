@@ -9,6 +9,7 @@ durationMin: 5
 setupMin: 1
 difficulty: easy
 setting: outdoor
+weather: warmth
 playersMin: 2
 playersMax: 3
 mess: low

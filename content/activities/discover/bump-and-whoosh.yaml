@@ -2,7 +2,7 @@ id: bump-and-whoosh
 title: Bump and Whoosh
 emoji: 🚗
 summary: Turn the bumps, bends and stops of a car ride into sounds.
-description: A small child cannot see much from a car seat, but they feel every move. You give each one a voice. Soon they are calling out the bumps before you do.
+description: A small child cannot see much in the car, but they feel every move. You give each one a voice. Soon they are calling out the bumps before you do.
 ageMin: 1
 ageMax: 3
 durationMin: 5

@@ -9,6 +9,7 @@ durationMin: 35
 setupMin: 2
 difficulty: medium
 setting: outdoor
+weather: sunshine
 playersMin: 2
 playersMax: 4
 mess: medium

@@ -9,6 +9,7 @@ durationMin: 10
 setupMin: 0
 difficulty: easy
 setting: outdoor
+weather: sunshine
 playersMin: 2
 playersMax: 5
 mess: low

@@ -9,6 +9,7 @@ durationMin: 15
 setupMin: 2
 difficulty: easy
 setting: outdoor
+weather: nightfall
 playersMin: 2
 playersMax: 6
 mess: low

@@ -9,6 +9,7 @@ durationMin: 15
 setupMin: 4
 difficulty: easy
 setting: outdoor
+weather: rain
 playersMin: 2
 playersMax: 4
 mess: high

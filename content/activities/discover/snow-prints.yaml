@@ -9,6 +9,7 @@ durationMin: 15
 setupMin: 5
 difficulty: easy
 setting: outdoor
+weather: snow
 playersMin: 2
 playersMax: 4
 mess: medium

@@ -9,6 +9,7 @@ durationMin: 10
 setupMin: 2
 difficulty: easy
 setting: outdoor
+weather: warmth
 playersMin: 2
 playersMax: 4
 mess: medium

@@ -9,6 +9,7 @@ durationMin: 15
 setupMin: 0
 difficulty: medium
 setting: outdoor
+weather: rain
 playersMin: 2
 playersMax: 6
 mess: medium

@@ -2,7 +2,7 @@ id: cardboard-box-house
 title: Cardboard Box House
 emoji: 🏠
 summary: Plan, build and paint a playhouse from one big box.
-description: Your child decides where everything goes, and you do the cutting. Building, painting, drying and moving in can fill a whole morning.
+description: The biggest boxes make the best houses. Your child decides where everything goes, and you do the cutting. Building, painting, drying and moving in can fill a whole morning.
 ageMin: 3
 ageMax: 7
 durationMin: 90

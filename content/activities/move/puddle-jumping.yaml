@@ -10,6 +10,7 @@ setupMin: 5
 long: outing
 difficulty: easy
 setting: outdoor
+weather: rain
 playersMin: 2
 playersMax: 3
 mess: high

@@ -2,7 +2,7 @@ id: beep-beep-boing
 title: Beep, Beep, Boing
 emoji: 🔔
 summary: Repeat three funny noises until your child knows what comes next.
-description: Two beeps and a boing, over and over, make a pattern that even a toddler can hear. Once they expect the boing, a quack in its place is very funny.
+description: Two beeps and a boing, over and over, make a pattern that even a toddler can hear. Once they expect the boing, a quack in its place is very funny. It takes only voices, so it works in the car.
 ageMin: 1
 ageMax: 4
 durationMin: 5

@@ -2,7 +2,7 @@ id: car-color-tally
 title: Car Color Tally
 emoji: 🚗
 summary: Race two car colors against each other and keep score out loud.
-description: Will red or blue get to five first? Everyone spots for both sides, so it is the colors that win or lose. A dull stretch of traffic becomes a close finish.
+description: Will red or blue get to five first? Everyone in the car spots for both sides, so it is the colors that win or lose. A dull stretch of traffic becomes a close finish.
 ageMin: 4
 ageMax: 7
 durationMin: 10

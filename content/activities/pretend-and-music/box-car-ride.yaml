@@ -2,7 +2,7 @@ id: box-car-ride
 title: Cardboard Box Car
 emoji: 🚙
 summary: Turn a box into a car that goes, breaks down and needs its driver.
-description: Your child sits at the wheel and you are the engine. The trouble is that this old car keeps sputtering to a stop. Only a pat from the driver can fix it.
+description: Boxes make fine cars, with your child at the wheel and you as the engine. The trouble is that this old car keeps sputtering to a stop. Only a pat from the driver can fix it.
 ageMin: 1
 ageMax: 3
 durationMin: 10

@@ -2,7 +2,7 @@ id: i-spy
 title: I Spy
 emoji: 👀
 summary: Give one clue about something in sight, and let the guessing start.
-description: A dull room fills up with suspects as soon as you spy something. Start with what things do, and move on to colors and first sounds.
+description: In a waiting room or in the car, everything is a suspect as soon as you spy something. Start with what things do, and move on to colors and first sounds.
 ageMin: 3
 ageMax: 7
 durationMin: 10
