@@ -49,6 +49,18 @@ export function withProgress(
   ];
 }
 
+/** Forgets a completed activity. If it was part of a plan, the next one takes the plan over. */
+export function afterCompleting(
+  all: readonly Progress[],
+  activityId: string,
+  now: Date,
+) {
+  const [next, ...upNext] =
+    progressWith(activityId, all, dayOf(now)).upNext ?? [];
+  const others = withoutProgress(all, activityId);
+  return next ? withProgress(others, next, () => ({upNext}), now) : others;
+}
+
 const isUnderWay = ({started, supplies, steps, upNext}: Progress) =>
   started || upNext !== undefined || supplies.length + steps.length > 0;
 

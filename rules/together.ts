@@ -50,7 +50,8 @@ export function partFor(child: Child, activity: Activity, today: Day): Part {
   if (age > activity.ageMax) {
     return activity.olderChild === null ? 'outgrown' : 'older-part';
   }
-  return age < activity.ageMin ? 'too-young' : 'steps';
+  // A baby is shown activities for age 1, but is not yet old enough for them.
+  return yearsOld(child, today) < activity.ageMin ? 'too-young' : 'steps';
 }
 
 /** Everyone in the family, playing or not, who could choke on this activity's pieces. */

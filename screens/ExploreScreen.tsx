@@ -1,6 +1,5 @@
 import {DICE_CLEARANCE, DiceButton} from '../components/Dice';
 import {Page} from '../components/Page';
-import {SearchField} from '../components/SearchField';
 import {activeFilterCount} from '../rules/filters';
 import {useFilters, useResetFilters} from './Contexts/FiltersContext';
 import {useSearch} from './hooks/useSearch';
@@ -18,18 +17,21 @@ export function ExploreScreen() {
   const {outcome, field, clear} = useSearch(filters);
 
   // The filters go first, since the words may match without them. With none on, the words go.
-  const clearFilters = activeFilterCount(filters) > 0 ? resetFilters : clear;
+  const wayOut =
+    activeFilterCount(filters) > 0
+      ? {label: 'Clear filters', onPress: resetFilters}
+      : {label: 'Clear filters and search', onPress: clear};
 
   return (
     <Page>
-      <ExploreHeader searchField={<SearchField {...field} />} />
+      <ExploreHeader {...field} />
       <DiceButton onPress={() => stack.navigate('Random')} />
       {outcome ? (
         <SearchResults
           outcome={outcome}
           above={<MomentChips />}
           clearance={DICE_CLEARANCE}
-          wayOut={{label: 'Clear filters', onPress: clearFilters}}
+          wayOut={wayOut}
           onOpen={open}
         />
       ) : (

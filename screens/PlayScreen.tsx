@@ -14,7 +14,7 @@ import type {ScreenProps} from './routes';
 import {PlayHeader} from './sections/play/PlayHeader';
 import {PlayPageView} from './sections/play/PlayPageView';
 import {PlayTimer} from './sections/play/PlayTimer';
-import {ReadAloud} from './sections/play/ReadAloud';
+import {ReadAloud, type VoiceSwitch} from './sections/play/ReadAloud';
 import {CompleteSheet} from './sheets/CompleteSheet';
 
 function useAwake(wanted: boolean) {
@@ -29,15 +29,17 @@ function useAwake(wanted: boolean) {
   );
 }
 
-function PlayThrough({navigation, route}: ScreenProps<'Play'>) {
-  const {activityId, upNext} = route.params;
+type Props = ScreenProps<'Play'> & {voice: VoiceSwitch};
+
+function PlayThrough({navigation, route, voice}: Props) {
+  const {activityId, upNext, resume} = route.params;
   const {catalogue} = useServices();
   const {teal} = useTheme().hues;
   const gutters = useGutters();
   const focused = useIsFocused();
   const activity = useActivity(activityId);
   const {record, forget} = useProgress(activityId);
-  const {page, nextLabel, back, next} = usePlayPages(activity);
+  const {page, nextLabel, back, next} = usePlayPages(activity, resume);
   const [completing, setCompleting] = useState(false);
   const scroller = useRef<ScrollView>(null);
   const [following, ...rest] = (upNext ?? []).flatMap(
@@ -56,6 +58,7 @@ function PlayThrough({navigation, route}: ScreenProps<'Play'>) {
       navigation.setParams({
         activityId: following.id,
         upNext: rest.map(({id}) => id),
+        resume: false,
       });
     } else if (upNext) {
       navigation.popTo('Tabs');
@@ -69,6 +72,12 @@ function PlayThrough({navigation, route}: ScreenProps<'Play'>) {
     moveOn();
   };
 
+  const forward = {
+    label: nextLabel,
+    icon: next ? 'arrow-forward' : 'checkmark',
+    onPress: next ?? (() => setCompleting(true)),
+  } as const;
+
   return (
     <Page>
       <PlayHeader activity={activity} page={page} onLeave={navigation.goBack} />
@@ -81,10 +90,13 @@ function PlayThrough({navigation, route}: ScreenProps<'Play'>) {
             activity={activity}
             page={page}
             silenced={completing || !focused}
+            {...voice}
           />
           {typeof page === 'number' && <PlayTimer activity={activity} />}
         </Row>
         <PlayPageView activity={activity} page={page} />
+        {/* The first page's button follows its safety card, which can't then be passed unseen. */}
+        {!back && <Button big {...forward} />}
         {following && (
           <LinkButton
             icon="play-skip-forward"
@@ -94,16 +106,12 @@ function PlayThrough({navigation, route}: ScreenProps<'Play'>) {
           />
         )}
       </ScrollView>
-      <PageFooter>
-        {back && <Button big outline grow={1} label="Back" onPress={back} />}
-        <Button
-          big
-          grow={3}
-          label={nextLabel}
-          icon={next ? 'arrow-forward' : 'checkmark'}
-          onPress={next ?? (() => setCompleting(true))}
-        />
-      </PageFooter>
+      {back && (
+        <PageFooter>
+          <Button big outline grow={1} label="Back" onPress={back} />
+          <Button big grow={3} {...forward} />
+        </PageFooter>
+      )}
       {completing && (
         <CompleteSheet
           activity={activity}
@@ -114,9 +122,16 @@ function PlayThrough({navigation, route}: ScreenProps<'Play'>) {
   );
 }
 
-/** A plan plays its activities in turn on this one screen, each from a fresh start. */
+/** A plan plays its activities in turn on this one screen, and only the voice carries over. */
 export function PlayScreen(props: ScreenProps<'Play'>) {
-  return <PlayThrough key={props.route.params.activityId} {...props} />;
+  const [on, setOn] = useState(false);
+  return (
+    <PlayThrough
+      key={props.route.params.activityId}
+      voice={{on, toggle: () => setOn(!on)}}
+      {...props}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

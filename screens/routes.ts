@@ -30,8 +30,13 @@ export type StackRoutes = {
   Tabs: undefined;
   ActivityList: ListSource;
   Activity: {activityId: string};
-  /** `upNext` is there when the activity is part of a plan. */
-  Play: {activityId: string; upNext?: string[]};
+  Play: {
+    activityId: string;
+    /** There when the activity is part of a plan. */
+    upNext?: string[];
+    /** Picks up where play stopped. Otherwise supplies and safety come first. */
+    resume?: boolean;
+  };
   Random: undefined;
   Plan: undefined;
   LogPlay: {day?: Day};

@@ -10,6 +10,9 @@ export function including<T>(items: readonly T[], item: T, present: boolean) {
 export const toggled = <T>(items: readonly T[], item: T) =>
   including(items, item, !items.includes(item));
 
+export const sameItems = <T>(some: readonly T[], others: readonly T[]) =>
+  some.length === others.length && some.every(item => others.includes(item));
+
 /** The same items in the same order, but with those that pass moved to the front. */
 export function preferring<T>(
   items: readonly T[],

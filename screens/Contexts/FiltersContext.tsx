@@ -5,6 +5,7 @@ import {
   type SetStateAction,
 } from 'react';
 import {NO_FILTERS, type FilterState} from '../../rules/filters';
+import {sameItems} from '../../utils/lists';
 import {useStored} from './FamilyContext';
 import {requiredContext} from './requiredContext';
 
@@ -26,7 +27,10 @@ export function useFilterState(initial: FilterState) {
   const [lastCupboard, setLastCupboard] = useState(cupboard);
   if (cupboard !== lastCupboard) {
     setLastCupboard(cupboard);
-    if (filters.materialIds === lastCupboard) {
+    if (
+      filters.onlyWithMaterials &&
+      sameItems(filters.materialIds, lastCupboard)
+    ) {
       setFilters({...filters, materialIds: cupboard});
     }
   }

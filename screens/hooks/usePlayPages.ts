@@ -16,13 +16,13 @@ type Turns = {
 };
 
 /** Where play mode is and where it can go. A page turns at once, and its tick is saved behind it. */
-export function usePlayPages(activity: Activity): Turns {
+export function usePlayPages(activity: Activity, resume = false): Turns {
   const {progress, record} = useProgress(activity.id);
   const afterSupplies = needsPhoneAway(activity)
     ? 'all-steps'
     : nextStep(activity, progress);
   const [page, setPage] = useState<PlayPage>(
-    progress.started ? afterSupplies : 'supplies',
+    resume && progress.started ? afterSupplies : 'supplies',
   );
 
   const turnTo = (to: PlayPage) => () => setPage(to);

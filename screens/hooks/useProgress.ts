@@ -1,4 +1,5 @@
 import {
+  afterCompleting,
   progressWith,
   withoutProgress,
   withProgress,
@@ -29,6 +30,12 @@ export function useProgress(activityId: string) {
       record(({supplies}) => ({supplies: toggled(supplies, id)})),
     toggleStep: (step: number) =>
       record(({steps}) => ({steps: toggled(steps, step)})),
+    complete: () =>
+      attempt(
+        store.update('progress', all =>
+          afterCompleting(all, activityId, new Date()),
+        ),
+      ),
     forget: () =>
       attempt(
         store.update('progress', all => withoutProgress(all, activityId)),

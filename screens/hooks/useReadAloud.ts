@@ -7,10 +7,9 @@ import {useServices} from '../Contexts/ServicesContext';
  * Speaks `text` whenever it changes, once switched on. `null` when the phone
  * has no offline voice. Give it catalogue text only.
  */
-export function useReadAloud(text: string | null) {
+export function useReadAloud(text: string | null, on: boolean) {
   const {speech} = useServices();
   const [voice, setVoice] = useState<Voice | null>(null);
-  const [on, setOn] = useState(false);
 
   useEffect(() => {
     speech.findOfflineVoice().then(setVoice);
@@ -30,7 +29,5 @@ export function useReadAloud(text: string | null) {
     }
   }, [voice, on, text]);
 
-  return voice && text
-    ? {on, toggle: () => setOn(!on), repeat: () => voice.speak(text)}
-    : null;
+  return voice && text ? {repeat: () => voice.speak(text)} : null;
 }

@@ -15,6 +15,7 @@ import {useToasts} from '../Contexts/ToastContext';
 import {useToday} from '../Contexts/TodayContext';
 import {useProgress} from '../hooks/useProgress';
 import {useStack} from '../routes';
+import {TroubleNotices} from '../sections/TroubleNotices';
 import {EntrySheet} from './EntrySheet';
 
 type Props = {activity: Activity; day?: Day; onClosed(saved: boolean): void};
@@ -28,7 +29,7 @@ export function CompleteSheet({activity, day, onClosed}: Props) {
   const children = useStored('children');
   const players = usePlayers();
   const {celebrate} = useToasts();
-  const {forget} = useProgress(activity.id);
+  const {complete} = useProgress(activity.id);
   const [picked, setPicked] = useState<string[]>();
   const childIds = picked ?? players.map(({id}) => id);
 
@@ -47,7 +48,7 @@ export function CompleteSheet({activity, day, onClosed}: Props) {
     if (saved) {
       const who = children.filter(({id}) => childIds.includes(id));
       celebrate(`Well played! Saved to History for ${shortNames(who)}.`);
-      forget();
+      complete();
     }
     onClosed(saved);
   };
@@ -60,7 +61,7 @@ export function CompleteSheet({activity, day, onClosed}: Props) {
       <Dialog
         emoji="🧒"
         title="Who played?"
-        detail="Add your child, and this will be the first thing in their history."
+        detail="Add your child to keep this in their history."
         confirm={{
           label: 'Add a child',
           onPress: () => stack.navigate('ChildForm'),
@@ -81,6 +82,7 @@ export function CompleteSheet({activity, day, onClosed}: Props) {
       valid={childIds.length > 0}
       write={write}
       onClosed={finish}>
+      <TroubleNotices />
       <ChipField
         label="Who played?"
         problem={childIds.length > 0 ? null : 'Choose at least one child'}>

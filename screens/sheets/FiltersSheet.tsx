@@ -31,17 +31,23 @@ import {
   useFilterState,
   useSetFilters,
 } from '../Contexts/FiltersContext';
-import {useCatalogue} from '../Contexts/ServicesContext';
+import {useServices} from '../Contexts/ServicesContext';
 import {CupboardChips, MaterialsFilter} from './MaterialsFilter';
 
 /** For a choice of one: picking what is already picked clears it. */
 const orNone = <T,>(current: T | null, picked: T) =>
   current === picked ? null : picked;
 
-export function FiltersSheet({onClosed}: {onClosed(): void}) {
+type Props = {
+  /** What is typed in search, which the count takes in. */
+  query: string;
+  onClosed(): void;
+};
+
+export function FiltersSheet({query, onClosed}: Props) {
   const sheet = useSheet();
   const focused = useIsFocused();
-  const {activities} = useCatalogue();
+  const {catalogue, search} = useServices();
   const filters = useFilters();
   const setFilters = useSetFilters();
   const [draft, setDraft] = useFilterState(filters);
@@ -64,10 +70,14 @@ export function FiltersSheet({onClosed}: {onClosed(): void}) {
     return null;
   }
 
+  const allowed = matcherFor(draft);
+  const matches =
+    search.find(query, {allowed, fits: allowed})?.exact ??
+    catalogue.activities.filter(allowed);
   const footer = (
     <>
       <Announced kind="label" muted centered>
-        {activityCount(activities.filter(matcherFor(draft)).length)}
+        {activityCount(matches.length)}
       </Announced>
       <Row wrap>
         <Button outline grow={1} label="Reset" onPress={reset} />

@@ -7,7 +7,7 @@ import {MaterialChips} from '../../components/MaterialChips';
 import {GROUP_LABELS} from '../../config/labels';
 import {MATERIAL_GROUPS} from '../../rules/activity';
 import type {FilterState} from '../../rules/filters';
-import {toggled} from '../../utils/lists';
+import {sameItems, toggled} from '../../utils/lists';
 import {useStored} from '../Contexts/FamilyContext';
 import {useCatalogue} from '../Contexts/ServicesContext';
 import {useStack} from '../routes';
@@ -22,7 +22,8 @@ export function CupboardChips({draft, setDraft}: Props) {
   const stack = useStack();
   const cupboard = useStored('cupboard');
   const stocked = cupboard.length > 0;
-  const inUse = draft.onlyWithMaterials && draft.materialIds === cupboard;
+  const inUse =
+    draft.onlyWithMaterials && sameItems(draft.materialIds, cupboard);
   return (
     <Row wrap>
       {stocked && (

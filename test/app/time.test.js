@@ -87,7 +87,7 @@ describe('back from the background', () => {
     await openActivity(GAME);
     await tap('Start playing', "We're ready");
     const endsAt = Date.now() + GAME.durationMin * 60_000;
-    await tap(`${GAME.durationMin} min timer`);
+    await tap(`${GAME.durationMin} min silent timer`);
 
     await leaveUntil(endsAt - 90_000);
     expect(text('1:30')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
 import {
+  afterCompleting,
   needsPhoneAway,
   nextStep,
   progressWith,
@@ -78,4 +79,14 @@ test.each([
   [['W-sun', 'W-small'], false],
 ])('with %j, the phone is put away: %s', (hazards, expected) => {
   expect(needsPhoneAway(activity('any', {hazards}))).toBe(expected);
+});
+
+test('completing part of a plan hands the rest to the next activity', () => {
+  const plan = after(['fort', {steps: [0], upNext: ['tag', 'song']}]);
+  expect(afterCompleting(plan, 'fort', TONIGHT)).toMatchObject([
+    {activityId: 'tag', steps: [], upNext: ['song']},
+  ]);
+  expect(
+    afterCompleting(after(['song', {upNext: []}]), 'song', TONIGHT),
+  ).toEqual([]);
 });

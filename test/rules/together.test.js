@@ -82,3 +82,10 @@ test('a 14-month-old and a 5-year-old get six picks, and nothing unsafe for the 
   expect(unsafe).toEqual([]);
   expect(eligible.flatMap(one => one.hazards)).not.toContain('W-small');
 });
+
+test('a baby is shown games for age 1, and is named as too young for them', () => {
+  const baby = child('Bo', 0);
+  const game = activity('game', {ageMin: 1, ageMax: 2});
+  expect(explore({activities: [game], players: [baby]}).forYou).toEqual([game]);
+  expect(partFor(baby, game, TODAY)).toBe('too-young');
+});

@@ -1,4 +1,4 @@
-import {factsOf} from '../../../components/activityFacts';
+import {factsOf, tooOldLabel} from '../../../components/activityFacts';
 import {Disc} from '../../../components/Disc';
 import {Emoji} from '../../../components/Emoji';
 import {Hero} from '../../../components/HeaderCurve';
@@ -9,9 +9,12 @@ import {CATEGORIES} from '../../../config/categories';
 import {PINNED_TEXT_SCALE, RADIUS} from '../../../config/scales';
 import {LIGHT} from '../../../config/theme';
 import type {Activity} from '../../../rules/activity';
+import {isTooOldFor} from '../../../rules/together';
+import {useAges} from '../../Contexts/SuggestionsContext';
 
 export function ActivityIntro({activity}: {activity: Activity}) {
   const {hue} = CATEGORIES[activity.category];
+  const tooOld = isTooOldFor(activity, useAges());
   // Headers look the same in both themes.
   const {onHeader, headerPill, tint} = LIGHT.hues[hue];
   return (
@@ -36,6 +39,14 @@ export function ActivityIntro({activity}: {activity: Activity}) {
         </Row>
         <Text color={onHeader}>{activity.summary}</Text>
         <Row wrap>
+          {tooOld && (
+            <Pill
+              emoji="🛡️"
+              label={tooOldLabel(activity)}
+              ground={LIGHT.hues.amber.tint}
+              color={LIGHT.text}
+            />
+          )}
           {Object.values(factsOf(activity)).map(fact => (
             <Pill
               key={fact.label}

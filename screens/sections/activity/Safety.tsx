@@ -2,7 +2,7 @@ import {tooOldLabel} from '../../../components/activityFacts';
 import {Bullets} from '../../../components/Bullets';
 import {SectionCard} from '../../../components/Section';
 import {Text} from '../../../components/Text';
-import {SMALL_PARTS_AGE} from '../../../config/limits';
+import {SMALL_PARTS_AGE, YOUNGEST_AGE} from '../../../config/limits';
 import type {Activity} from '../../../rules/activity';
 import type {Child} from '../../../rules/records';
 import {atRiskFromSmallParts, partFor} from '../../../rules/together';
@@ -21,10 +21,14 @@ export function Safety({activity}: {activity: Activity}) {
     child => partFor(child, activity, today) === 'too-young',
   );
   const atRisk = atRiskFromSmallParts(activity, useStored('children'), today);
+  const writtenFor =
+    activity.ageMin > YOUNGEST_AGE
+      ? tooOldLabel(activity)
+      : 'Written for 12 months and up';
   return (
     <SectionCard hue="amber" emoji="🛡️" title="Play safe">
       {tooYoung.length > 0 && (
-        <Text kind="strong">{`${tooOldLabel(activity)}. Save this one until ${namesOf(tooYoung)} ${isOrAre(tooYoung)} older.`}</Text>
+        <Text kind="strong">{`${writtenFor}. Save this one until ${namesOf(tooYoung)} ${isOrAre(tooYoung)} older.`}</Text>
       )}
       {atRisk.length > 0 && (
         <Text kind="strong">{`Keep the small pieces away from ${namesOf(atRisk)}, who ${isOrAre(atRisk)} under ${SMALL_PARTS_AGE}.`}</Text>

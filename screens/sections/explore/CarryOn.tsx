@@ -3,8 +3,10 @@ import {RoundButton} from '../../../components/Button';
 import {useTheme} from '../../../components/useTheme';
 import type {Activity} from '../../../rules/activity';
 import {unfinished} from '../../../rules/progress';
+import {isTooOldFor} from '../../../rules/together';
 import {useStored} from '../../Contexts/FamilyContext';
 import {useCatalogue} from '../../Contexts/ServicesContext';
+import {useAges} from '../../Contexts/SuggestionsContext';
 import {useToday} from '../../Contexts/TodayContext';
 import {useProgress} from '../../hooks/useProgress';
 import {useStack} from '../../routes';
@@ -32,7 +34,9 @@ function Offer({activity}: {activity: Activity}) {
           onPress={forget}
         />
       }
-      onPress={() => stack.navigate('Play', {activityId: activity.id, upNext})}
+      onPress={() =>
+        stack.navigate('Play', {activityId: activity.id, upNext, resume: true})
+      }
     />
   );
 }
@@ -40,7 +44,10 @@ function Offer({activity}: {activity: Activity}) {
 /** Offers to pick up what was left unfinished today. */
 export function CarryOn() {
   const {activityById} = useCatalogue();
+  const ages = useAges();
   const left = unfinished(useStored('progress'), useToday());
   const activity = left && activityById.get(left.activityId);
-  return activity && <Offer activity={activity} />;
+  return (
+    activity && !isTooOldFor(activity, ages) && <Offer activity={activity} />
+  );
 }

@@ -1,9 +1,10 @@
-import {memo, useState, type ReactNode} from 'react';
+import {memo, useState, type ComponentProps} from 'react';
 import {StyleSheet} from 'react-native';
 import {Disc} from '../../../components/Disc';
 import {HeaderTitle} from '../../../components/Header';
 import {HeaderCurve} from '../../../components/HeaderCurve';
 import {Row} from '../../../components/Layout';
+import {SearchField} from '../../../components/SearchField';
 import {Tap} from '../../../components/Tap';
 import {Text} from '../../../components/Text';
 import {useTheme} from '../../../components/useTheme';
@@ -27,7 +28,7 @@ const Greeting = memo(() => {
   );
 });
 
-const FiltersButton = memo(() => {
+const FiltersButton = memo(({query}: {query: string}) => {
   const {card, hues} = useTheme();
   const count = activeFilterCount(useFilters());
   const [open, setOpen] = useState(false);
@@ -51,20 +52,20 @@ const FiltersButton = memo(() => {
           </Disc>
         )}
       </Tap>
-      {open && <FiltersSheet onClosed={() => setOpen(false)} />}
+      {open && <FiltersSheet query={query} onClosed={() => setOpen(false)} />}
     </>
   );
 });
 
 /** Two halves, which sit side by side when the screen is wide. */
-export function ExploreHeader({searchField}: {searchField: ReactNode}) {
+export function ExploreHeader(field: ComponentProps<typeof SearchField>) {
   return (
     <HeaderCurve hue="pink">
       <Row wrap gap="md">
         <Greeting />
         <Row style={styles.half}>
-          {searchField}
-          <FiltersButton />
+          <SearchField {...field} />
+          <FiltersButton query={field.query} />
         </Row>
       </Row>
     </HeaderCurve>

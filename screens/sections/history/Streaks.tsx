@@ -22,7 +22,7 @@ export const Streaks = memo(
         <Text kind="label" muted centered>
           {daysThisWeek > 0
             ? `${counted(daysThisWeek, 'day')} played this week`
-            : 'A fresh week. Play whenever it suits you.'}
+            : 'Play whenever it suits you this week.'}
         </Text>
       </Stack>
     );

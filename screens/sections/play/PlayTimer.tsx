@@ -36,7 +36,11 @@ export function PlayTimer({activity: {id, durationMin}}: {activity: Activity}) {
       {progress.timerEndsAt ? (
         <Chip label="Stop timer" onPress={stop} />
       ) : (
-        <Chip emoji="⏱️" label={`${durationMin} min timer`} onPress={start} />
+        <Chip
+          emoji="⏱️"
+          label={`${durationMin} min silent timer`}
+          onPress={start}
+        />
       )}
     </Row>
   );

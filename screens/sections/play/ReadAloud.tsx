@@ -20,10 +20,16 @@ function scriptFor(
   }
 }
 
-type Props = {activity: Activity; page: PlayPage; silenced: boolean};
+export type VoiceSwitch = {on: boolean; toggle(): void};
 
-export function ReadAloud({activity, page, silenced}: Props) {
-  const reader = useReadAloud(silenced ? null : scriptFor(activity, page));
+type Props = VoiceSwitch & {
+  activity: Activity;
+  page: PlayPage;
+  silenced: boolean;
+};
+
+export function ReadAloud({activity, page, silenced, on, toggle}: Props) {
+  const reader = useReadAloud(silenced ? null : scriptFor(activity, page), on);
   return (
     reader && (
       <>
@@ -31,12 +37,10 @@ export function ReadAloud({activity, page, silenced}: Props) {
           role="switch"
           emoji="🔊"
           label="Read aloud"
-          on={reader.on}
-          onPress={reader.toggle}
+          on={on}
+          onPress={toggle}
         />
-        {reader.on && (
-          <Chip emoji="🔁" label="Hear again" onPress={reader.repeat} />
-        )}
+        {on && <Chip emoji="🔁" label="Hear again" onPress={reader.repeat} />}
       </>
     )
   );
