@@ -1,5 +1,5 @@
 import {StyleSheet} from 'react-native';
-import {RADIUS, SPACE} from '../config/scales';
+import {PINNED_TEXT_SCALE, RADIUS, SPACE} from '../config/scales';
 import type {Hue} from '../config/theme';
 import {Icon, type IconName} from './Icon';
 import {Tap} from './Tap';
@@ -50,7 +50,11 @@ export function Button({
           ? {borderColor: text}
           : {borderColor: fill, backgroundColor: fill},
       ]}>
-      <Text kind={big ? 'section' : 'heading'} color={color} centered>
+      <Text
+        kind={big ? 'section' : 'heading'}
+        maxFontSizeMultiplier={big ? PINNED_TEXT_SCALE : undefined}
+        color={color}
+        centered>
         {label}
       </Text>
       {icon && <Icon name={icon} color={color} size={18} />}
@@ -106,7 +110,7 @@ const styles = StyleSheet.create({
     gap: 6,
     minHeight: 56,
     maxWidth: '100%',
-    paddingHorizontal: SPACE.md,
+    paddingHorizontal: SPACE.sm,
     borderWidth: 2,
     borderRadius: RADIUS.card,
   },

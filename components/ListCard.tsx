@@ -1,15 +1,13 @@
 import type {ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {RADIUS, SPACE} from '../config/scales';
 import type {Hue} from '../config/theme';
 import type {Action} from './Button';
 import {Disc} from './Disc';
 import {Emoji} from './Emoji';
 import {Tap} from './Tap';
+import {useLargeText} from './useRoom';
 import {useCardSurface, useTheme} from './useTheme';
-
-/** From this text scale up, the picture gives its room to the words. */
-const LARGE_TEXT = 1.5;
 
 type Props = Action & {
   hue: Hue;
@@ -22,11 +20,11 @@ type Props = Action & {
 
 export function ListCard({hue, emoji, aside, children, ...tap}: Props) {
   const {bright, tint} = useTheme().hues[hue];
-  const {fontScale} = useWindowDimensions();
+  const largeText = useLargeText();
   return (
     <View style={[styles.card, useCardSurface(), {borderLeftColor: bright}]}>
       <Tap style={styles.main} {...tap}>
-        {fontScale < LARGE_TEXT && (
+        {!largeText && (
           <Disc size={60} radius={RADIUS.tile} ground={tint}>
             <Emoji size={30}>{emoji}</Emoji>
           </Disc>

@@ -1,5 +1,7 @@
+import {PINNED_TEXT_SCALE} from '../config/scales';
 import {Emoji} from './Emoji';
 import {Text} from './Text';
+import {useLargeText} from './useRoom';
 
 export type MessageProps = {emoji: string; title: string; detail: string};
 
@@ -10,10 +12,15 @@ export function Message({
   detail,
   size,
 }: MessageProps & {size: number}) {
+  const largeText = useLargeText();
   return (
     <>
-      <Emoji size={size}>{emoji}</Emoji>
-      <Text role="heading" kind="value" centered>
+      {!largeText && <Emoji size={size}>{emoji}</Emoji>}
+      <Text
+        role="heading"
+        kind="value"
+        centered
+        maxFontSizeMultiplier={PINNED_TEXT_SCALE}>
         {title}
       </Text>
       <Text muted centered>

@@ -21,7 +21,11 @@ export function StatTiles({stats}: {stats: Stat[]}) {
           accessible
           role="group"
           aria-label={`${label}: ${value}`}
-          style={[styles.tile, {backgroundColor: hues[hue].tint}]}>
+          style={[
+            styles.tile,
+            !fitAcross && styles.stacked,
+            {backgroundColor: hues[hue].tint},
+          ]}>
           <Emoji size={24}>{emoji}</Emoji>
           <Text kind="value">{value}</Text>
           <Text kind="caption" centered>
@@ -34,6 +38,7 @@ export function StatTiles({stats}: {stats: Stat[]}) {
 }
 
 const styles = StyleSheet.create({
+  stacked: {flexDirection: 'row', gap: SPACE.md, paddingHorizontal: SPACE.lg},
   tile: {
     flexGrow: 1,
     paddingVertical: SPACE.md,

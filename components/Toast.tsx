@@ -5,10 +5,13 @@ import {DARK, LIGHT} from '../config/theme';
 import {Announced} from './Announced';
 import {LinkButton, type Action} from './Button';
 import {Row} from './Layout';
+import {useLargeText} from './useRoom';
 import {useTheme} from './useTheme';
 
 /** Clear of the tab bar and of a screen's footer. */
 const LIFT = 92;
+/** Large text stacks a footer's buttons. */
+const STACKED_LIFT = 156;
 
 type Props = {message: string; action?: Action};
 
@@ -16,8 +19,9 @@ type Props = {message: string; action?: Action};
 export function Toast({message, action}: Props) {
   const {card, text, hues} = useTheme().dark ? LIGHT : DARK;
   const {bottom} = useSafeAreaInsets();
+  const lift = useLargeText() ? STACKED_LIFT : LIFT;
   return (
-    <View style={[styles.place, {bottom: bottom + LIFT}]}>
+    <View style={[styles.place, {bottom: bottom + lift}]}>
       <Row gap="md" style={[styles.toast, {backgroundColor: card}]}>
         <View style={styles.message}>
           <Announced role="alert" kind="label" color={text}>

@@ -42,11 +42,12 @@ export function factsOf(activity: Activity) {
 
 export function cardFactsOf(activity: Activity) {
   const {duration, setup, ages, setting, mess} = factsOf(activity);
-  const figures =
-    activity.setupMin > SLIGHT_SETUP
-      ? [duration, setup, ages]
-      : [duration, ages];
-  return {figures: figures.map(({label}) => label), icons: [setting, mess]};
+  const notableSetup =
+    activity.setupMin > SLIGHT_SETUP ? [{...setup, emoji: '🧺'}] : [];
+  return {
+    figures: [duration.label, ages.label],
+    icons: [setting, mess, ...notableSetup],
+  };
 }
 
 export const tooOldLabel = ({ageMin}: Activity) => `For ages ${ageMin}+`;

@@ -33,3 +33,6 @@ export function useCrampedByKeyboard(): boolean {
   }, []);
   return typing && height < 500;
 }
+
+/** Whether text is so large that pictures and niceties should give it their room. */
+export const useLargeText = () => useWindowDimensions().fontScale >= 1.5;

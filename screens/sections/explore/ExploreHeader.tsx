@@ -7,6 +7,7 @@ import {Row} from '../../../components/Layout';
 import {SearchField} from '../../../components/SearchField';
 import {Tap} from '../../../components/Tap';
 import {Text} from '../../../components/Text';
+import {useLargeText} from '../../../components/useRoom';
 import {useTheme} from '../../../components/useTheme';
 import {PINNED_TEXT_SCALE, RADIUS, SPACE} from '../../../config/scales';
 import {activeFilterCount} from '../../../rules/filters';
@@ -18,11 +19,17 @@ import {ChildSwitcher} from '../ChildSwitcher';
 const QUARTER_HOUR_MS = 15 * 60_000;
 
 const Greeting = memo(() => {
+  const largeText = useLargeText();
   const hour = new Date(useClock(QUARTER_HOUR_MS)).getHours();
   const partOfDay = hour < 12 ? 'morning' : hour < 17 ? 'afternoon' : 'evening';
   return (
     <Row wrap style={styles.half}>
-      <HeaderTitle hue="pink" above={`Good ${partOfDay}`} title="Let's play" />
+      <HeaderTitle
+        hue="pink"
+        above={largeText ? undefined : `Good ${partOfDay}`}
+        small={largeText}
+        title="Let's play"
+      />
       <ChildSwitcher hue="pink" />
     </Row>
   );
