@@ -1,4 +1,5 @@
-import {StyleSheet} from 'react-native';
+import type {Ref} from 'react';
+import {StyleSheet, type View} from 'react-native';
 import {PINNED_TEXT_SCALE, RADIUS, SPACE} from '../config/scales';
 import type {Hue} from '../config/theme';
 import {Icon, type IconName} from './Icon';
@@ -14,6 +15,7 @@ export type Action = {
 };
 
 type Props = Action & {
+  ref?: Ref<View>;
   hue?: Hue;
   outline?: boolean;
   /** For hands that are busy or covered in paint. */
@@ -26,6 +28,7 @@ type Props = Action & {
 };
 
 export function Button({
+  ref,
   label,
   hue = 'teal',
   outline,
@@ -39,6 +42,7 @@ export function Button({
   const color = outline ? text : onFill;
   return (
     <Tap
+      ref={ref}
       label={label}
       onPress={onPress}
       style={[

@@ -1,9 +1,10 @@
-import type {ReactNode} from 'react';
+import type {ReactNode, Ref} from 'react';
 import {
   Platform,
   Pressable,
   StyleSheet,
   type StyleProp,
+  type View,
   type ViewStyle,
 } from 'react-native';
 import {TARGET} from '../config/scales';
@@ -11,6 +12,7 @@ import {TARGET} from '../config/scales';
 export type TapRole = 'button' | 'checkbox' | 'radio' | 'switch' | 'tab';
 
 type Props = {
+  ref?: Ref<View>;
   label: string;
   role?: TapRole;
   /** Ticked, switched on or selected, as the role has it. */

@@ -1,13 +1,14 @@
-import {useFocusEffect, useIsFocused} from '@react-navigation/native';
-import {useCallback, useEffect, useEffectEvent, useRef, useState} from 'react';
-import {ScrollView, StyleSheet} from 'react-native';
+import {useIsFocused} from '@react-navigation/native';
+import {useEffect, useEffectEvent, useRef, useState} from 'react';
+import {ScrollView, StyleSheet, type View} from 'react-native';
 import {Button, LinkButton} from '../components/Button';
 import {Row} from '../components/Layout';
 import {Page, PageFooter, useGutters} from '../components/Page';
 import {useOnChange} from '../components/useOnChange';
 import {useTheme} from '../components/useTheme';
 import {SPACE} from '../config/scales';
-import {useActivity, useServices} from './Contexts/ServicesContext';
+import {useActivity, useCatalogue} from './Contexts/ServicesContext';
+import {useAwake} from './hooks/useAwake';
 import {usePlayPages} from './hooks/usePlayPages';
 import {useProgress} from './hooks/useProgress';
 import type {ScreenProps} from './routes';
@@ -17,23 +18,11 @@ import {PlayTimer} from './sections/play/PlayTimer';
 import {ReadAloud, type VoiceSwitch} from './sections/play/ReadAloud';
 import {CompleteSheet} from './sheets/CompleteSheet';
 
-function useAwake(wanted: boolean) {
-  const {keepAwake} = useServices();
-  useFocusEffect(
-    useCallback(() => {
-      if (wanted) {
-        keepAwake.hold();
-        return () => keepAwake.release();
-      }
-    }, [keepAwake, wanted]),
-  );
-}
-
 type Props = ScreenProps<'Play'> & {voice: VoiceSwitch};
 
 function PlayThrough({navigation, route, voice}: Props) {
   const {activityId, upNext, resume} = route.params;
-  const {catalogue} = useServices();
+  const catalogue = useCatalogue();
   const {teal} = useTheme().hues;
   const gutters = useGutters();
   const focused = useIsFocused();
@@ -42,6 +31,7 @@ function PlayThrough({navigation, route, voice}: Props) {
   const {page, nextLabel, back, next} = usePlayPages(activity, resume);
   const [completing, setCompleting] = useState(false);
   const scroller = useRef<ScrollView>(null);
+  const forwardButton = useRef<View>(null);
   const [following, ...rest] = (upNext ?? []).flatMap(
     id => catalogue.activityById.get(id) ?? [],
   );
@@ -51,6 +41,8 @@ function PlayThrough({navigation, route, voice}: Props) {
     rememberPlan();
   }, []);
   useOnChange(page, () => scroller.current?.scrollTo({y: 0, animated: false}));
+  // The button moves to the footer after the first page, and a keyboard's focus goes with it.
+  useOnChange(page === 'supplies', () => forwardButton.current?.focus());
   useAwake(page !== 'phone-away');
 
   const moveOn = () => {
@@ -73,6 +65,7 @@ function PlayThrough({navigation, route, voice}: Props) {
   };
 
   const forward = {
+    ref: forwardButton,
     label: nextLabel,
     icon: next ? 'arrow-forward' : 'checkmark',
     onPress: next ?? (() => setCompleting(true)),

@@ -1,3 +1,4 @@
+import {StyleSheet} from 'react-native';
 import {LinkButton} from '../../../components/Button';
 import {Emoji} from '../../../components/Emoji';
 import {Row, Stack} from '../../../components/Layout';
@@ -19,9 +20,9 @@ export function DismissedList({child}: {child: Child}) {
       <SectionCard emoji="🙅" title="Not for us">
         <Stack>
           {activities.map(({id, emoji, title}) => (
-            <Row key={id}>
+            <Row key={id} wrap>
               <Emoji size={20}>{emoji}</Emoji>
-              <Text fill>{title}</Text>
+              <Text style={styles.title}>{title}</Text>
               <LinkButton
                 label="Restore"
                 spoken={`Restore ${title}`}
@@ -35,3 +36,7 @@ export function DismissedList({child}: {child: Child}) {
     )
   );
 }
+
+const styles = StyleSheet.create({
+  title: {marginRight: 'auto'},
+});
