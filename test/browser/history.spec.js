@@ -67,9 +67,7 @@ test('after a gap, the best streak stands and nobody is scolded', async ({
   );
   await expect(app.group('Day streak: 0')).toBeVisible();
   await expect(app.group('Best streak: 3')).toBeVisible();
-  await expect(
-    app.text('A fresh week. Play whenever it suits you.'),
-  ).toBeVisible();
+  await expect(app.text('Play whenever it suits you this week.')).toBeVisible();
 });
 
 test('the calendar marks the days played, and a tap shows that day', async ({

@@ -118,6 +118,13 @@ test('after a reload in the middle, Explore carries on from the same step', asyn
   await expect(stepTick(app, 2)).toBeChecked();
 });
 
+test('starting again always passes the safety reminders', async ({app}) => {
+  await playUpTo(app, 2);
+  await app.tap('Leave play mode');
+  await app.tap('Start playing');
+  await expect(app.heading('Before you start')).toBeVisible();
+});
+
 test('the offer to carry on can be turned down', async ({app}) => {
   await stepTick(app, 1).click();
   await app.tap('Back');
@@ -204,7 +211,7 @@ test('the timer stays right across the background and a reload', async ({
   await playUpTo(app, 1);
   await expect(timer).toBeHidden();
   await page.clock.setFixedTime(minutesOn(10));
-  await app.tap('15 min timer');
+  await app.tap('15 min silent timer');
   await expect(timer).toHaveText('15:00');
 
   await app.sendToBackground();
@@ -218,5 +225,5 @@ test('the timer stays right across the background and a reload', async ({
   await page.clock.setFixedTime(minutesOn(25));
   await expect(app.text("Time's up")).toBeVisible();
   await app.tap('Stop timer');
-  await expect(app.control('15 min timer')).toBeVisible();
+  await expect(app.control('15 min silent timer')).toBeVisible();
 });
