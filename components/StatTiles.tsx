@@ -27,8 +27,10 @@ export function StatTiles({stats}: {stats: Stat[]}) {
             {backgroundColor: hues[hue].tint},
           ]}>
           <Emoji size={24}>{emoji}</Emoji>
-          <Text kind="value">{value}</Text>
-          <Text kind="caption" centered>
+          <Text kind="value" style={styles.value}>
+            {value}
+          </Text>
+          <Text kind="caption" centered={fitAcross}>
             {label}
           </Text>
         </Stack>
@@ -38,6 +40,7 @@ export function StatTiles({stats}: {stats: Stat[]}) {
 }
 
 const styles = StyleSheet.create({
+  value: {flexShrink: 0},
   stacked: {flexDirection: 'row', gap: SPACE.md, paddingHorizontal: SPACE.lg},
   tile: {
     flexGrow: 1,
