@@ -28,7 +28,9 @@ const placeOf = ({headings, controls}) =>
   PLACES.find(
     mark =>
       headings.includes(mark) || controls.some(({label}) => label === mark),
-  ) ?? headings[0];
+  ) ??
+  headings[0] ??
+  'elsewhere';
 
 const LOOKAHEAD = 3;
 

@@ -58,7 +58,7 @@ for (const [name, label] of Object.entries(FORMS)) {
   });
 }
 
-test('search results have room above a keyboard', async ({app, page}) => {
+test('a search result can be opened above a keyboard', async ({app, page}) => {
   await reach(sceneNamed('Search results'), {app, page});
   await showOn(page, ABOVE_KEYBOARD);
   await app.cards().first().click();
