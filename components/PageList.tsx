@@ -1,10 +1,11 @@
 import {useScrollToTop} from '@react-navigation/native';
-import {useMemo, useRef, type ReactNode} from 'react';
+import {useMemo, useRef, useState, type ReactNode} from 'react';
 import {FlatList, StyleSheet, View} from 'react-native';
 import {SPACE} from '../config/scales';
 import {chunked} from '../utils/lists';
 import {Grid, Stack} from './Layout';
 import {useGutters, useScrollerProps} from './Page';
+import {createRowRuler} from './rowRuler';
 import {useOnChange} from './useOnChange';
 
 type Props<T> = {
@@ -33,8 +34,8 @@ export function PageList<T>({
 }: Props<T>) {
   const list = useRef<FlatList<T[]>>(null);
   const gutters = useGutters();
-  // What goes above is the first row. While a header taller than its window is
-  // on screen, FlatList finds no row to stop at, and mounts them all.
+  const [ruler] = useState(createRowRuler);
+  // What goes above is the first row, so that it is measured like the rest.
   const rows = useMemo(
     () => [[], ...chunked(items, columns)],
     [items, columns],
@@ -44,26 +45,31 @@ export function PageList<T>({
     list.current?.scrollToOffset({offset: 0, animated: false}),
   );
 
-  const renderRow = ({item: row, index}: {item: T[]; index: number}) =>
-    index === 0 ? (
-      <Stack gap="md" style={[styles.above, gutters]}>
-        {above}
-      </Stack>
-    ) : (
-      <View style={[styles.row, gutters]}>
+  const renderRow = ({item: row, index}: {item: T[]; index: number}) => (
+    <Stack
+      gap="md"
+      style={[index === 0 ? styles.above : styles.row, gutters]}
+      onLayout={({nativeEvent}) =>
+        ruler.measure(index, nativeEvent.layout.height)
+      }>
+      {index === 0 ? (
+        above
+      ) : (
         <Grid columns={columns}>
           {row.map((item, column) =>
             renderItem(item, (index - 1) * columns + column),
           )}
         </Grid>
-      </View>
-    );
+      )}
+    </Stack>
+  );
 
   return (
     <FlatList
       ref={list}
       data={rows}
       renderItem={renderRow}
+      getItemLayout={(_, index) => ruler.placeOf(index)}
       ListFooterComponent={<View style={gutters}>{below}</View>}
       initialNumToRender={6}
       maxToRenderPerBatch={5}
