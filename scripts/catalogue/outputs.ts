@@ -2,7 +2,7 @@ import {createHash} from 'node:crypto';
 import * as v from 'valibot';
 import {stringify} from 'yaml';
 import type {Activity} from '../../rules/activity';
-import {activitySchema} from '../../rules/activitySchema';
+import {activitySchema} from './recordSchemas';
 import {FILES, type Lists} from './lists';
 
 const LEDGER_HEADING =

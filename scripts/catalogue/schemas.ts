@@ -7,7 +7,7 @@ import {
   materialSchema,
   supplySchema,
   text,
-} from '../../rules/activitySchema';
+} from './recordSchemas';
 import {phrases} from './phrases';
 
 const slug = v.pipe(

@@ -21,11 +21,11 @@ test.each([
   ['invalid ageMin', {...second, ageMin: 0}],
   ['invalid durationMin', {...second, durationMin: '10'}],
   ['invalid category', {...second, category: 'Nap'}],
-  ['invalid supplies.0.label', {...second, supplies: [{materialId: 'socks'}]}],
-  ['invalid record', {...second, ageMin: 5, ageMax: 4}],
-  ['invalid record', {...second, steps: []}],
-  ['invalid record', {...second, safety: []}],
-  ['invalid record', null],
+  ['invalid supplies', {...second, supplies: [{materialId: 'socks'}]}],
+  ['invalid ageMax', {...second, ageMin: 5, ageMax: 4}],
+  ['invalid steps', {...second, steps: []}],
+  ['invalid safety', {...second, safety: []}],
+  ['invalid id', null],
   ['repeated id', {...second, id: first.id}],
 ])('skips and logs an activity with an %s', (why, broken) => {
   const catalogue = readCatalogue(

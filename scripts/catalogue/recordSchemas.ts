@@ -1,7 +1,7 @@
 import * as v from 'valibot';
-import {CATEGORY_NAMES} from '../config/categories';
-import {OLDEST_AGE, YOUNGEST_AGE} from '../config/limits';
-import {WRITTEN_MOMENTS} from '../config/moments';
+import {CATEGORY_NAMES} from '../../config/categories';
+import {OLDEST_AGE, YOUNGEST_AGE} from '../../config/limits';
+import {WRITTEN_MOMENTS} from '../../config/moments';
 import {
   ADULT_ROLES,
   DIFFICULTIES,
@@ -10,7 +10,7 @@ import {
   MESS_LEVELS,
   SETTINGS,
   WEATHER,
-} from './activity';
+} from '../../rules/activity';
 
 const wholeNumber = (least: number) =>
   v.pipe(v.number(), v.integer(), v.minValue(least));
