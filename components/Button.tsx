@@ -49,7 +49,7 @@ export function Button({
         styles.button,
         big && styles.big,
         busy && styles.busy,
-        {flexGrow: grow},
+        grow ? {flexGrow: grow} : styles.alone,
         outline
           ? {borderColor: text}
           : {borderColor: fill, backgroundColor: fill},
@@ -118,6 +118,7 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADIUS.card,
   },
+  alone: {paddingHorizontal: SPACE.lg},
   busy: {opacity: 0.7},
   big: {minHeight: 76, borderRadius: RADIUS.section},
   link: {...centeredRow, gap: SPACE.xs, maxWidth: '100%'},

@@ -31,7 +31,10 @@ export function Segments<T>({label, options, value, onChange}: Props<T>) {
       gap="xs"
       role="radiogroup"
       aria-label={label}
-      style={[styles.track, {backgroundColor: theme.track}]}>
+      style={[
+        styles.track,
+        {backgroundColor: theme.track, borderColor: theme.line},
+      ]}>
       {options.map(option => {
         const on = option.value === value;
         return (
@@ -54,7 +57,7 @@ export function Segments<T>({label, options, value, onChange}: Props<T>) {
 }
 
 const styles = StyleSheet.create({
-  track: {padding: SPACE.xs, borderRadius: RADIUS.control},
+  track: {padding: 3, borderWidth: 1, borderRadius: RADIUS.control},
   segment: {
     flexGrow: 1,
     flexDirection: 'row',
