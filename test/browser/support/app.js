@@ -78,15 +78,16 @@ function appOn(page) {
   };
 }
 
-/** Runs in the page. It moves a screen at a time, and only onto rows that are drawn. */
+/** Runs in the page. It moves a screen at a time, and never past the last row that is drawn. */
 function readAndScroll(cards) {
   const listed = cards.filter(card => !card.closest('[role=group]'));
   let scroller = listed.at(-1);
-  if (scroller?.getBoundingClientRect().top > window.innerHeight * 1.5) {
+  const room = scroller?.getBoundingClientRect().top - window.innerHeight / 2;
+  if (room > 0) {
     while (window.getComputedStyle(scroller).overflowY !== 'auto') {
       scroller = scroller.parentElement;
     }
-    scroller.scrollTop += scroller.clientHeight;
+    scroller.scrollTop += Math.min(room, scroller.clientHeight);
   }
   return listed.map(card => card.ariaLabel);
 }
