@@ -33,6 +33,6 @@ say:
   - Pop! All gone.
   - More bubbles?
 easier: Sit your child on your lap and land a bubble on their knee.
-harder: Wet one of their hands with mix, and test which hand can hold a bubble unbroken.
+harder: Wet one of your hands with mix, and have them guess which hand can hold a bubble unbroken.
 olderChild: Guard the sky, and clap every bubble that flies too high for the little one.
 keywords: [bubbles, blowing bubbles, bubble chase, backyard, garden, summer]

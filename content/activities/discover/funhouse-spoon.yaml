@@ -8,7 +8,7 @@ ageMax: 7
 durationMin: 10
 setupMin: 1
 difficulty: easy
-setting: either
+setting: indoor
 playersMin: 1
 playersMax: 4
 mess: low

@@ -9,11 +9,11 @@ durationMin: 5
 setupMin: 2
 difficulty: easy
 setting: indoor
-playersMin: 1
+playersMin: 2
 playersMax: 3
 mess: low
-adult: nearby
-moments: [cooking]
+adult: joins
+moments: []
 skills: [Experimenting, Problem solving]
 benefits:
   - Sending different things down one slope is a first fair test.
@@ -28,12 +28,12 @@ supplies:
     alternatives: [soft-ball]
   - materialId: socks
     label: An adult sock
-hazards: [W-kitchen]
+hazards: []
 safetyNote: The ramp is for toys only. Lay it flat if your child tries to stand on it.
 steps:
   - Turn the tray upside down on the floor and rest one end on a cushion. Aim it at a nearby wall, so nothing rolls underfoot.
   - Sit your child beside it, within reach of both ends. Set a toy at the top, open your fingers, and watch it go.
-  - Hand over everything, including the sock. Cheer from nearby as they let go, grab and try again.
+  - Hand over everything, including the sock. Keep one hand on the ramp as they let go, grab and try again.
   - Add the second cushion for a steep grand finale, then park everything on the tray.
 say:
   - Let go. Zoom!
@@ -41,4 +41,4 @@ say:
 easier: Hold a toy at the top so that one pat sends it off.
 harder: Hand over three more big things to test, and have them guess which ones will go.
 olderChild: Make a tunnel with your legs at the bottom, and send each toy back to the little one.
-keywords: [ramps, car ramp, slopes, trucks, science, independent play]
+keywords: [ramps, car ramp, slopes, trucks, science]

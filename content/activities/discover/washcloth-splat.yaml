@@ -24,7 +24,7 @@ supplies:
     label: 2 washcloths or adult socks
     alternatives: [socks]
   - materialId: water
-    label: About 1 liter (1 quart) of water, in a bottle for you to pour
+    label: About 1 liter (1 quart) of water, in a bottle for you to pour, with its top in your pocket
 hazards: [W-sun]
 safetyNote: Use a patio or park path away from cars. Check that it is cool and clear of grit and stones.
 steps:

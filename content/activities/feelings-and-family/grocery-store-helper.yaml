@@ -25,13 +25,13 @@ supplies:
   - materialId: crayons
     label: A few chunky crayons
 hazards: [W-road]
-safetyNote: Buckle your child into the cart seat, or keep them right beside you. Choose big, light, unbreakable groceries for them to hold.
+safetyNote: Buckle your child into the cart seat, or keep them right beside you. Pass things to them, so they need not lean.
 steps:
-  - Draw three groceries your child knows well, from different parts of the store. Let them add color and carry the list there.
-  - Point to a picture when that item is near, and look lost. Pass it over once they spot it, so they need not lean.
+  - Draw three big, light, unbreakable foods that your child knows, like a cucumber or a pack of oats. Let them add color.
+  - Hand over the list only once you are inside. Look lost near each item, and pass it down when they spot it.
   - Tear a notch beside each picture they find. In between, offer real choices, like the red one or the green one.
   - Have them hand over their three things at the checkout, and thank the cashier together.
-  - Let them carry each one to its place at home. Tell the family who did the shopping.
+  - Let them carry each one into the kitchen at home, and put it on a low shelf. Tell the family who did the shopping.
 say:
   - What's next on your list?
   - I would have walked right past it!

@@ -29,7 +29,7 @@ supplies:
 hazards: [W-sun]
 safetyNote: Choose a spot that no car can reach, where the ground feels cool. Keep your child seated while they hold the brush.
 steps:
-  - Sit together by a dry wall, fence or patch of concrete. Keep the cup of water in your own hand.
+  - Sit together by a dry, unpainted wall, smooth fence or patch of concrete. Keep the cup of water in your own hand.
   - Dip the brush and paint one fat stripe. Dip it again and pass it to your child.
   - Let them dab and sweep. Wet their palm too, and press it down to leave a print.
   - Pick one brick or board and paint every bit of it together. Admire your work, and empty the cup.

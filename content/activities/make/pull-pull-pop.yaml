@@ -13,7 +13,7 @@ playersMin: 1
 playersMax: 2
 mess: low
 adult: nearby
-moments: [cooking]
+moments: []
 skills: [Hand control, Problem solving]
 benefits:
   - Holding with one hand and tugging with the other gives each a job.
@@ -24,12 +24,12 @@ supplies:
   - materialId: socks
     label: A dozen clean adult ankle socks or dry washcloths
     alternatives: [washcloth]
-hazards: [W-kitchen]
+hazards: []
 safetyNote: Take the box away if your child starts chewing it.
 steps:
   - Peel any clear lining out of the opening and throw it away. Stuff the socks in loosely, with the last one poking out.
-  - Sit your child where you can see them, well clear of your feet. Draw one sock out slowly and say "Pop!"
-  - Hand over the box, and call out a pop from where you are for each one they find.
+  - Sit your child on the floor, within your reach. Draw one sock out slowly and say "Pop!"
+  - Hand over the box, and call out a pop for each one they find.
   - Call "In they go!" once the box is empty. Any sock they stuff back can be pulled out again.
 say:
   - Pull, pull, pop!

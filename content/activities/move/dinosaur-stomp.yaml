@@ -24,7 +24,7 @@ safetyNote: Keep your free hand by your child's back while they stretch.
 steps:
   - Kneel on a carpet two steps from your child. Raise one forearm as a tasty tree, rustle its fingers, and give a friendly roar.
   - Say a deep "boom" for each step or crawl they take toward it. Make the tree tremble every time.
-  - Hold the treetop just above their head. When they grab it, munch loudly for them and let it topple.
+  - Hold the treetop just above their head. Munch loudly when they touch it, and topple it only once they have let go.
   - Grow a new tree a little farther off. After five or so, pat the dinosaur's full tummy and trade roars.
 say:
   - Boom, boom, boom!
@@ -32,5 +32,5 @@ say:
   - Roar!
 easier: Plant the tree beside your seated child, and boom when their hands or heels hit the floor.
 harder: Ask for high knees and heavy feet, then grow a tree that takes tiptoes.
-olderChild: Make your arm a second tree, and let it creak slowly down once the little one has caught it.
+olderChild: Make your arm a second tree, and let it creak slowly down after the little one lets go.
 keywords: [dinosaurs, t rex, roaring, crawling, baby games]

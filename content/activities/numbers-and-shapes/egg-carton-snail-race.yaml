@@ -2,7 +2,7 @@ id: egg-carton-snail-race
 title: Egg Carton Snail Race
 emoji: 🐌
 summary: Shake the carton, peek inside, and move the snail whose number comes up.
-description: A paper ball rattles around and picks which snail moves next. Your child runs the whole race and shouts the news to you. The finished page is their first bar graph.
+description: A paper ball rattles around and picks which snail moves next. Your child runs the whole race and reports the news to you. The finished page is their first bar graph.
 ageMin: 5
 ageMax: 7
 durationMin: 15
@@ -13,7 +13,7 @@ playersMin: 1
 playersMax: 3
 mess: low
 adult: nearby
-moments: [cooking]
+moments: []
 skills: [Counting, Focus and self-control]
 benefits:
   - Reporting the race means reading numbers and working out how many more.
@@ -27,14 +27,14 @@ supplies:
   - materialId: crayons
     label: A few crayons
     alternatives: [markers]
-hazards: [W-kitchen]
-safetyNote: Play at a table, and keep the paper ball away from any child under 3.
+hazards: [W-small]
+safetyNote: Play at a table, so the paper ball stays off the floor.
 steps:
   - Write 1, 2 or 3 in each pocket, using each equally. In a box, draw three numbered stripes across the bottom.
   - Have your child draw three snails down one side of a page and number them. Each needs a row of five circles ahead.
   - Let them scrunch a palm-sized scrap of paper into a ball, shut it inside, and guess who will win.
   - Tell them to shake, set it down and peek. They color one circle for the snail whose number the ball is on.
-  - Ask for race reports while you cook. The first snail with five colored circles is the champion.
+  - Ask for a race report every few shakes. The first snail with five colored circles is the champion.
   - Let them draw a rematch on a new page, then throw the ball away.
 say:
   - Who is in the lead now?

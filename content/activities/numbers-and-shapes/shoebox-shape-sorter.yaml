@@ -20,7 +20,7 @@ benefits:
   - Choosing between two holes sorts flat things from tall ones.
 supplies:
   - materialId: small-boxes
-    label: A deep shoebox with a lid
+    label: A deep shoebox with a lid, emptied of tissue and drying packets
   - materialId: cardboard-tubes
     label: 3 short cardboard tubes
   - materialId: food-containers

@@ -20,7 +20,7 @@ benefits:
   - Staying upright through gentle turns works the tummy muscles.
 supplies:
   - materialId: large-box
-    label: An open box big enough to sit in, with no staples
+    label: A low, wide box or laundry basket to sit in, with no staples
     alternatives: [laundry-basket]
   - materialId: plastic-bowls
     label: A plastic bowl for the steering wheel

@@ -23,7 +23,7 @@ supplies:
     label: 2 light, cold pans without lids
   - materialId: plastic-bowls
     label: A plastic bowl
-    alternatives: [small-boxes]
+    alternatives: [food-containers]
   - materialId: plastic-cups
     label: A sturdy plastic cup to bang with
   - materialId: towel

@@ -20,9 +20,9 @@ benefits:
   - Stepping around to a tune is a first circle dance.
 supplies: []
 hazards: [W-space]
-safetyNote: Let go of hands before anyone drops, and let your child get up by themselves.
+safetyNote: Nobody holds hands, because a tug in the fall can hurt a small elbow. Let your child get up by themselves.
 steps:
-  - Walk in a slow circle with your child, on carpet or grass. If they are not walking yet, sit and sway with them instead.
+  - Circle slowly with your child on carpet or grass, clapping instead of holding hands. If they are not walking yet, sit and sway together.
   - Sing, "Ring around the rosie, a pocket full of posies. Ashes, ashes, we all fall down," and sink to the ground.
   - Pat the ground and chant, "The cows are in the meadow, eating buttercups. Thunder, lightning, we all stand up!"
   - Circle the other way, on tiptoe or stomping. After the last fall, stay down and snore.

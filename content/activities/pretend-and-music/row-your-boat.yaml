@@ -32,7 +32,7 @@ say:
   - Eek, a crocodile!
 easier: Rest your child's back against your chest and rock as one.
 harder: Let your child pick the weather and sing the merrily line alone.
-olderChild: Sit behind the grown-up, row in time and call out the animals you spot from the boat.
+olderChild: Sit beside the grown-up, row in time and call out the animals you spot from the boat.
 keywords: [rowing song, nursery rhyme, action song, boats, lap games]
 exceptions:
   - word: stream

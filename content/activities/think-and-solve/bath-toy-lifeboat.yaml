@@ -25,7 +25,7 @@ supplies:
     label: A small plastic colander or bowl
     alternatives: [plastic-bowls]
   - materialId: toys
-    label: 3 chunky toys that float
+    label: 3 chunky toys that float, with no batteries
 hazards: []
 steps:
   - Sit your child in the bath and float the toys by their knees. Have one toy call for help in a tiny voice.

@@ -20,7 +20,7 @@ benefits:
   - Too big and too small become things your child can see and hear.
 supplies:
   - materialId: pots
-    label: 3 light pots of clearly different sizes, with unbreakable lids
+    label: 3 light pots of clearly different sizes, with all-metal or plastic lids
     alternatives: [food-containers]
 hazards: [W-kitchen]
 safetyNote: Use cold pots straight from the cupboard, and check that any knobs are tight.
