@@ -18,8 +18,9 @@ const NOTHING_THERE = fault(
   'Name a file or a folder under content/activities.',
 );
 
+/** The project's own folder has the empty path. */
 const isWithin = (path: string, file: string) =>
-  `${file}/`.startsWith(`${path}/`);
+  path === '' || `${file}/`.startsWith(`${path}/`);
 
 export function build(root: string): Outcome {
   const {lists, problems: unreadable} = readLists(root);
@@ -51,7 +52,7 @@ export function checkPaths(root: string, absolutePaths: string[]): Outcome {
   return {
     problems: paths
       .filter(path => !files.some(file => isWithin(path, file)))
-      .flatMap(path => problemsIn(path || '.', undefined, [NOTHING_THERE]))
+      .flatMap(path => problemsIn(path, undefined, [NOTHING_THERE]))
       .concat(problems.filter(isChosen)),
     table: spreadTable(
       drafts.filter(isChosen).map(({activity}) => activity),

@@ -2,7 +2,7 @@ import type {CategoryName} from '../../config/categories';
 import type {Activity, Supply} from '../../rules/activity';
 import {type Lists, warningsAt} from './lists';
 import {fold} from './phrases';
-import {itemOf} from './problem';
+import {type Fault, itemOf, problemsIn} from './problem';
 import type {Written} from './schemas';
 
 /** One piece of a writer's text: `key` is "steps" where `field` is "steps 2". */
@@ -20,6 +20,9 @@ export type Draft = {
   written: Written;
   passages: Passage[];
 };
+
+export const problemsOf = ({file, activity}: Draft, faults: Iterable<Fault>) =>
+  problemsIn(file, activity.title, faults);
 
 export const materialIdsOf = (supplies: Supply[]) =>
   supplies.flatMap(supply => [supply.materialId, ...supply.alternatives]);

@@ -11,13 +11,12 @@ import {momentFaults} from './checks/moments';
 import {supplyFaults} from './checks/supplies';
 import {warningFaults} from './checks/warnings';
 import {wordingFaults} from './checks/wording';
-import type {Draft} from './draft';
+import {type Draft, problemsOf} from './draft';
 import type {Lists} from './lists';
-import {problemsIn} from './problem';
 
 /** Every check that looks at one activity alone. */
 export const checkActivity = (draft: Draft, lists: Lists) =>
-  problemsIn(draft.file, draft.activity.title, [
+  problemsOf(draft, [
     ...applyExceptions(draft, lists, [
       ...hazardFaults(draft, lists),
       ...mentionFaults(draft, lists),

@@ -2,7 +2,7 @@
 import {mkdirSync, writeFileSync} from 'node:fs';
 import {dirname, resolve} from 'node:path';
 import {build, checkPaths} from './commands';
-import {formatProblems} from './problem';
+import {reportOf} from './problem';
 
 // npm runs a script in the project's root, and keeps the caller's folder in INIT_CWD.
 const root = process.cwd();
@@ -16,13 +16,7 @@ const {
   outputs = {},
 } = paths.length > 0 ? checkPaths(root, paths) : build(root);
 
-const verdict =
-  problems.length > 0
-    ? `Problems to fix: ${problems.length}. Nothing was written.`
-    : 'No problems.';
-console.log(
-  [table ?? [], formatProblems(problems), verdict].flat().join('\n\n'),
-);
+console.log([table ?? [], reportOf(problems)].flat().join('\n\n'));
 
 for (const [file, text] of Object.entries(outputs)) {
   mkdirSync(dirname(file), {recursive: true});

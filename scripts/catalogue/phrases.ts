@@ -1,11 +1,27 @@
 // The word lists under content/. docs/writing-activities.md gives their notation.
 
 const JOIN = '[\\s-]*';
-const GAP = "(?:[^\\w.!?\\n]+[\\w']+){0,4}?[^\\w.!?\\n]+";
+const SPACE = '[^\\w.!?]+';
+/** The point in "1.5" does not end a sentence. */
+const WORD = "[\\w']+(?:\\.\\d\\w*)?";
+const GAP = `(?:${SPACE}${WORD}){0,4}?${SPACE}`;
 
-/** Lower case, without accents: the form in which text is searched. */
+const IRREGULAR_FORMS = new Map([
+  ['go', ['going', 'goes']],
+  ['lie', ['lying', 'lied', 'lies']],
+  ['tie', ['tying', 'tied', 'ties']],
+]);
+
+/**
+ * The form in which text is searched: lower case, without accents or invisible
+ * characters, and with one kind of hyphen. Unlike the app's, it keeps apostrophes.
+ */
 export const fold = (text: string) =>
-  text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+  text
+    .normalize('NFKD')
+    .replace(/[\p{M}\p{Cf}]/gu, '')
+    .replace(/[\u2010-\u2013]/g, '-')
+    .toLowerCase();
 
 function pluralOf(word: string): string {
   if (/[^aeiou]y$/.test(word)) {
@@ -23,6 +39,10 @@ const verbStem = (word: string) =>
     : word.replace(/e$/, '');
 
 function formsOf(word: string): string[] {
+  const irregular = IRREGULAR_FORMS.get(word);
+  if (irregular) {
+    return [...irregular, word];
+  }
   if (!/^[a-z]{3,}$/.test(word) || word === 'the') {
     return [word.replace(/[^\w']/g, '\\$&')];
   }

@@ -1,3 +1,5 @@
+import {groupBy, sumOf} from '../../utils/lists';
+
 /** What is wrong with one field, and what the writer can do about it. */
 export type Fault = {field: string; what: string; cure: string};
 
@@ -22,14 +24,25 @@ export const problemsIn = (
 /** Counts from 1, as a writer would: "steps 2" is the second step. */
 export const itemOf = (field: string, index: number) => `${field} ${index + 1}`;
 
-export function formatProblems(problems: Problem[]): string[] {
-  const linesByHeading = new Map<string, Set<string>>();
-  for (const {file, subject, field, what, cure} of problems) {
-    const heading = subject ? `${file} (${subject})` : file;
-    const lines = linesByHeading.get(heading) ?? new Set();
-    linesByHeading.set(heading, lines.add(`  ${field}: ${what} ${cure}`));
-  }
-  return Array.from(linesByHeading, ([heading, lines]) =>
-    [heading, ...lines].join('\n'),
+const headingOf = ({file, subject}: Problem) =>
+  subject ? `${file} (${subject})` : file;
+
+const lineOf = ({field, what, cure}: Fault) => `  ${field}: ${what} ${cure}`;
+
+/** A paragraph for each subject, then the verdict. */
+export function reportOf(problems: Problem[]): string[] {
+  const subjects = Array.from(
+    groupBy(problems, headingOf),
+    ([heading, own]) => ({
+      heading,
+      lines: new Set(own.map(lineOf)),
+    }),
   );
+  const count = sumOf(subjects, ({lines}) => lines.size);
+  return [
+    ...subjects.map(({heading, lines}) => [heading, ...lines].join('\n')),
+    count > 0
+      ? `Problems to fix: ${count}. Nothing was written.`
+      : 'No problems.',
+  ];
 }

@@ -2,12 +2,12 @@ import {CATEGORY_NAMES, SKILLS} from '../../config/categories';
 import {OLDEST_AGE, YOUNGEST_AGE} from '../../config/limits';
 import {WRITTEN_MOMENTS} from '../../config/moments';
 import type {Activity} from '../../rules/activity';
+import {isInRange} from '../../rules/age';
+import {needsNothing} from '../../rules/supplies';
+import {range} from '../../utils/lists';
 import {type Fault, fault} from './problem';
 
-const AGES = Array.from(
-  {length: OLDEST_AGE - YOUNGEST_AGE + 1},
-  (_, index) => YOUNGEST_AGE + index,
-);
+const AGES = range(OLDEST_AGE - YOUNGEST_AGE + 1, YOUNGEST_AGE);
 
 type Slice = {
   name: string;
@@ -17,9 +17,6 @@ type Slice = {
   leastPerAge?: number;
   ages?: number[];
 };
-
-const fits = ({ageMin, ageMax}: Activity, age: number) =>
-  ageMin <= age && age <= ageMax;
 
 const LEAST_BY_AGE = [80, 130, 150, 150, 150, 150, 150];
 
@@ -32,7 +29,7 @@ const slice = (
 const SLICES = [
   slice('All activities', () => true, {least: 400}),
   ...AGES.map((age, index) =>
-    slice(`Age ${age}`, a => fits(a, age), {least: LEAST_BY_AGE[index]}),
+    slice(`Age ${age}`, a => isInRange(a, age), {least: LEAST_BY_AGE[index]}),
   ),
   ...CATEGORY_NAMES.map(name =>
     slice(name, a => a.category === name, {least: 40, leastPerAge: 6}),
@@ -48,7 +45,7 @@ const SLICES = [
     least: 16,
     leastPerAge: 2,
   }),
-  slice('No required supplies', a => a.supplies.every(s => s.optional), {
+  slice('No required supplies', needsNothing, {
     least: 120,
     leastPerAge: 25,
   }),
@@ -85,7 +82,7 @@ const talliesOf = (activities: Activity[]): Tally[][] =>
     const held = activities.filter(holds);
     const perAge = (leastPerAge ? ages : []).map(age => ({
       name: `${name}, at age ${age}`,
-      count: held.filter(activity => fits(activity, age)).length,
+      count: held.filter(activity => isInRange(activity, age)).length,
       least: leastPerAge,
     }));
     return [{name, count: held.length, least}, ...perAge];
@@ -122,8 +119,9 @@ const row = (name: string, cells: string[]) =>
 
 /** The limits are for the whole catalogue, so a part of it is not marked thin. */
 export function spreadTable(activities: Activity[], {whole}: {whole: boolean}) {
-  const count = (tally: Tally) =>
-    tally.count + (whole && isThin(tally) ? '!' : ' ');
+  const marked = (amount: number, fails: boolean) =>
+    amount + (whole && fails ? '!' : ' ');
+  const count = (tally: Tally) => marked(tally.count, isThin(tally));
   const needs = (tally?: Tally) => (tally?.least ? `(${tally.least})` : '');
   const wide = wideSpans(activities);
   return [
@@ -141,6 +139,9 @@ export function spreadTable(activities: Activity[], {whole}: {whole: boolean}) {
         needs(perAge[0]),
       ]),
     ),
-    row(wide.name, [`${wide.count} `, ` (at most ${wide.most})`]),
+    row(wide.name, [
+      marked(wide.count, wide.count > wide.most),
+      whole ? ` (at most ${wide.most})` : '',
+    ]),
   ].join('\n');
 }

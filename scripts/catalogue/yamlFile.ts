@@ -66,7 +66,9 @@ function cureFor(issue: v.BaseIssue<unknown>): string {
     return `Write a number ${issue.expected}.`;
   }
   if (issue.type === 'string' && issue.input !== null) {
-    return QUOTE_CURE;
+    return typeof issue.input === 'object'
+      ? QUOTE_CURE
+      : 'Put double quotes around it.';
   }
   return issue.type in KINDS ? `Write ${KINDS[issue.type]}.` : issue.message;
 }

@@ -26,6 +26,10 @@ test.each([
   ['benefits: The list has 1', {benefits: ['It is fun.']}],
   ['keywords: The list has 2', {keywords: ['faces', 'mimic']}],
   ['keywords 1: "Faces" has capitals', {keywords: ['Faces', 'mimic', 'copy']}],
+  [
+    'keywords 1: 123 does not fit here. Put double quotes around it.',
+    {keywords: [123]},
+  ],
   ['ageMax: It is below ageMin', {ageMax: 2}],
   ['playersMax: It is below playersMin', {playersMax: 1}],
   ['playersMin: 1 means', {playersMin: 1}],
@@ -58,6 +62,10 @@ test.each([
   [
     'steps 2: Its length in words is 26',
     withStep(`${sentence(13)} `.repeat(2)),
+  ],
+  [
+    'steps 2: Its length in sentences is 3',
+    withStep('Say "B" first. Wink. Say "D" too.'),
   ],
   ['steps 2: A sentence has 21 words', withStep(sentence(21))],
   ['steps 2: It starts with "Your"', withStep('Your child winks.')],

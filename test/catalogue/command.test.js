@@ -41,6 +41,18 @@ test('a refusal names the file, the activity, the field and the cure', () => {
   expect(status).toBe(1);
 });
 
+test('the verdict counts the refusals that are shown', () => {
+  const {stdout} = project.run(project.add({hazards: ['W-lava', 'W-lava']}));
+  expect(stdout).toContain('Problems to fix: 1.');
+});
+
+test("a check of the project's own folder finds its activities", () => {
+  project.add(withStep('Tap a balloon.'));
+  const {stdout} = project.run('.');
+  expect(stdout).toContain('"balloon" is not allowed');
+  expect(stdout).not.toContain('There are no activities here.');
+});
+
 test('a mistyped path is not a pass', () => {
   project.add();
   const {status, stdout} = project.run('content/activities/feelings');

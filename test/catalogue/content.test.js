@@ -156,6 +156,17 @@ describe('materials', () => {
     expect(refusalsIn(FILES.materials, {materials})).toContain(refusal);
   });
 
+  test('are not held to a rule for younger children', () => {
+    const materials = [{...socks, label: 'Coins', minAge: 3}];
+    const refusalsBelow = belowAge =>
+      refusalsIn(FILES.materials, {
+        materials,
+        hazards: [{...lists.hazards[0], belowAge}],
+      });
+    expect(refusalsBelow(4)).toContain('Add W-small');
+    expect(refusalsBelow(3)).not.toContain('Add W-small');
+  });
+
   test('number at most 90', () => {
     const listOf = count =>
       refusalsIn(FILES.materials, {materials: Array(count).fill(socks)});
@@ -173,6 +184,9 @@ test('a misspelled id in a word list is refused', () => {
   const hazards = [{...lists.hazards[0], warnings: ['W-smal']}];
   const materialWords = [{...lists.materialWords[0], materials: ['sox']}];
   expect(refusalsIn(FILES.hazards, {hazards})).toContain('"W-smal"');
+  expect(refusalsIn(FILES.forbidden, {forbidden: hazards})).toContain(
+    '"W-smal"',
+  );
   expect(refusalsIn(FILES.materialWords, {materialWords})).toContain('"sox"');
 });
 

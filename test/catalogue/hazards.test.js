@@ -42,8 +42,15 @@ test.each([
   'Ask another adult to join.',
   'Copy his or her face.',
   'Pick a favourite face.',
+  'Mix a taste\u2011safe color.',
+  'Mix a taste\u2013safe color.',
+  'Tap a bal\u2060loon.',
+  'Fill the bucket with 1.5 cups of water.',
+  'Try tying it under their chin.',
+  'Try lying in the road.',
+  'Try going swimming.',
 ])('refuses the phrase in "%s"', step => {
-  expect(refusalsOf(withStep(step))).toMatch(/^steps 2: .* is not allowed/);
+  expect(refusalsOf(withStep(step))).toMatch(/^steps 2: .* is not allowed/m);
 });
 
 test.each([
@@ -65,6 +72,15 @@ test.each([
 test('an innocent phrase clears only its own use of the word', () => {
   const step = 'Put a button on their belly button.';
   expect(refusalsOf(withStep(step))).toContain('"button" needs a warning');
+});
+
+test.each([
+  'Bake the flour in a pretend oven.',
+  'Draw in the flour, away from the stove.',
+])('an innocent phrase lifts no ban in "%s"', step => {
+  expect(refusalsOf(withStep(step, {supplies: [supply('flour')]}))).toContain(
+    '"flour" is not allowed',
+  );
 });
 
 test.each([
@@ -95,7 +111,7 @@ test.each([
   [
     'real baking',
     withStep('Stir the flour into a dough. Put it in the oven yourself.', {
-      supplies: [supply('flour')],
+      supplies: [supply('flour', {label: 'Flour (wheat-free if needed)'})],
       hazards: ['W-heat'],
     }),
   ],

@@ -1,4 +1,4 @@
-import {spreadFaults} from '../../scripts/catalogue/spread';
+import {spreadFaults, spreadTable} from '../../scripts/catalogue/spread';
 import {GOOD} from './project';
 
 const many = (count, changes) =>
@@ -53,4 +53,13 @@ test('at most one in ten spans over five ages', () => {
     thinSlices([...many(count, {ageMin: 2}), ...many(100 - count)]);
   expect(withWide(10)).not.toContain('Spanning over five ages');
   expect(withWide(11)).toContain('Spanning over five ages');
+});
+
+test('the table holds only the whole catalogue to the limit on wide spans', () => {
+  const lastRow = whole =>
+    spreadTable(many(1, {ageMin: 1}), {whole})
+      .split('\n')
+      .pop();
+  expect(lastRow(true)).toMatch(/ 1! \(at most 0\)$/);
+  expect(lastRow(false)).toMatch(/ 1$/);
 });

@@ -41,6 +41,14 @@ describe('supplies', () => {
       atTwo({...adultTape, label: 'Tape'}),
     ],
     [
+      'supplies 1: bread can carry an allergen',
+      atTwo(supply('bread', {label: '2 or 3 slices of bread'})),
+    ],
+    [
+      'supplies 1: The label does not say',
+      atTwo({...adultTape, label: 'Tape for you and your child'}),
+    ],
+    [
       'supplies 1: "glass" is for the adult alone',
       atTwo(supply('plastic-cups', {label: 'A glass'})),
     ],
@@ -88,6 +96,10 @@ describe('supplies', () => {
       withStep('Wave a paper towel.', using('paper-towels')),
     ],
     ["the adult's tape", withStep('Tape it down.', atTwo(adultTape))],
+    [
+      'a swap in the label',
+      atTwo(supply('bread', {label: 'Bread, or 2 crackers'})),
+    ],
     ['a harmless extra in a variation', {harder: 'Peek over a towel.'}],
   ])('accepts %s', (_name, changes) => {
     expect(refusalsOf(changes)).toBe('');

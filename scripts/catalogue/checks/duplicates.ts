@@ -1,7 +1,8 @@
 // Each clash is reported on both sides, so a check of either file shows it.
-import {type Draft, passagesIn} from '../draft';
+import {groupBy} from '../../../utils/lists';
+import {type Draft, passagesIn, problemsOf} from '../draft';
 import {fold} from '../phrases';
-import {type Fault, fault, type Problem} from '../problem';
+import {fault, type Problem} from '../problem';
 import {sentencesOf, wordsOf} from '../text';
 
 const SHORTEST_OWN_SENTENCE = 6;
@@ -35,21 +36,11 @@ const tellingWords = (text: string) =>
     .filter(word => !FILLER.has(word))
     .map(word => word.replace(/(?<=...)(ing|ed|es|e|s)$/, ''));
 
-const problemOf = ({file, activity}: Draft, found: Fault): Problem => ({
-  ...found,
-  file,
-  subject: activity.title,
-});
-
 type Use = {draft: Draft; field: string; text: string};
 
 /** Pairs each use of a text with a use of it by another activity. */
 function repeats(uses: Use[]): [Use, Use][] {
-  const usesByText = new Map<string, Use[]>();
-  for (const use of uses) {
-    const key = fold(use.text).replace(/\W/g, '');
-    usesByText.set(key, [...(usesByText.get(key) ?? []), use]);
-  }
+  const usesByText = groupBy(uses, ({text}) => fold(text).replace(/\W/g, ''));
   return [...usesByText.values()].flatMap(same =>
     same.flatMap((use): [Use, Use][] => {
       const other = same.find(({draft}) => draft !== use.draft);
@@ -68,15 +59,14 @@ const ownTextsOf = (draft: Draft): Use[] => [
 ];
 
 const reusedTexts = (drafts: Draft[]) =>
-  repeats(drafts.flatMap(ownTextsOf)).map(([{draft, field, text}, other]) =>
-    problemOf(
-      draft,
+  repeats(drafts.flatMap(ownTextsOf)).flatMap(([{draft, field, text}, other]) =>
+    problemsOf(draft, [
       fault(
         field,
         `"${text}" is also in ${other.draft.file}.`,
         'Write it afresh for one of them.',
       ),
-    ),
+    ]),
   );
 
 function overlap(a: Set<string>, b: Set<string>): number {
@@ -95,15 +85,14 @@ function nearDuplicates(drafts: Draft[]): Problem[] {
         other =>
           other !== game && overlap(game.words, other.words) >= SAME_GAME,
       )
-      .map(other =>
-        problemOf(
-          game.draft,
+      .flatMap(other =>
+        problemsOf(game.draft, [
           fault(
             'steps',
             `This is nearly the same game as ${other.draft.file}.`,
             'Keep one, and write a different game: a new theme is not enough.',
           ),
-        ),
+        ]),
       ),
   );
 }

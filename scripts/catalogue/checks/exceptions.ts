@@ -1,3 +1,4 @@
+import {groupBy} from '../../../utils/lists';
 import {type Draft, materialIdsOf} from '../draft';
 import type {Lists} from '../lists';
 import {fold, phrases} from '../phrases';
@@ -12,16 +13,11 @@ const covers = (exception: {word: string}, {word}: WordFault) =>
 
 /** One refusal for a word, however many fields repeat it. */
 function mergeFields(faults: Fault[]): Fault[] {
-  const merged = new Map<string, {first: Fault; fields: Set<string>}>();
-  for (const found of faults) {
-    const key = found.what + found.cure;
-    const entry = merged.get(key) ?? {first: found, fields: new Set()};
-    entry.fields.add(found.field);
-    merged.set(key, entry);
-  }
-  return Array.from(merged.values(), ({first, fields}) =>
-    fault([...fields].join(', '), first.what, first.cure),
-  );
+  const groups = groupBy(faults, ({what, cure}) => what + cure);
+  return Array.from(groups.values(), same => {
+    const fields = new Set(same.map(({field}) => field));
+    return fault([...fields].join(', '), same[0].what, same[0].cure);
+  });
 }
 
 /** Drops the false hits that the activity lists, and refuses idle exceptions. */

@@ -1,32 +1,37 @@
-import {type Draft, materialIdsOf, passagesIn} from '../draft';
+import {
+  type Draft,
+  materialIdsOf,
+  type Passage,
+  passagesIn,
+  passagesOf,
+} from '../draft';
 import {type Lists, warningsAt} from '../lists';
-import {fold} from '../phrases';
 import {type Hit, namesAnyOf, scan, type WordFault, wordFault} from '../scan';
 import type {WordRule} from '../schemas';
 import {isLeftToAdult} from './doer';
 
 /** What a rule's `when` and `unless` are looked for in. */
-function circumstancesOf(draft: Draft): string {
+function circumstancesOf(draft: Draft): Passage[] {
   const {supplies, hazards, moments, setting} = draft.activity;
-  return fold(
-    [
-      ...passagesIn(draft, 'supplies', 'steps').map(({text}) => text),
-      ...materialIdsOf(supplies).map(id => `${id} supply`),
-      ...moments.map(moment => `${moment} moment`),
-      `${setting} setting`,
-      ...hazards,
-    ].join('. '),
-  );
+  const labels = [
+    ...materialIdsOf(supplies).map(id => `${id} supply`),
+    ...moments.map(moment => `${moment} moment`),
+    `${setting} setting`,
+    ...hazards,
+  ];
+  return [...passagesIn(draft, 'supplies', 'steps'), ...passagesOf({labels})];
 }
 
+/** An innocent phrase meets no condition: a pretend oven bakes nothing. */
 const applies = (
   {when, unless, belowAge = Infinity}: WordRule,
   ageMin: number,
-  circumstances: string,
+  circumstances: Passage[],
+  lists: Lists,
 ) =>
   ageMin < belowAge &&
-  (when?.occurIn(circumstances) ?? true) &&
-  !unless?.occurIn(circumstances);
+  (!when || scan(circumstances, when, lists).length > 0) &&
+  scan(circumstances, unless, lists).length === 0;
 
 function* breaches(
   hit: Hit,
@@ -66,7 +71,7 @@ function* breaches(
 export function hazardFaults(draft: Draft, lists: Lists): WordFault[] {
   const circumstances = circumstancesOf(draft);
   return [...lists.hazards, ...lists.forbidden]
-    .filter(rule => applies(rule, draft.activity.ageMin, circumstances))
+    .filter(rule => applies(rule, draft.activity.ageMin, circumstances, lists))
     .flatMap(rule =>
       scan(draft.passages, rule.words, lists).flatMap(hit => [
         ...breaches(hit, rule, draft, lists),

@@ -1,6 +1,6 @@
 // A family's history and favorites refer to activities by id, for good.
 import {idOfFile} from '../activityFiles';
-import type {Draft} from '../draft';
+import {type Draft, problemsOf} from '../draft';
 import {FILES, type Lists} from '../lists';
 import {type Fault, fault, type Problem, problemsIn} from '../problem';
 
@@ -52,11 +52,7 @@ export function idProblems(
   );
   return [
     ...drafts.flatMap(draft =>
-      problemsIn(
-        draft.file,
-        draft.activity.title,
-        idFaults(draft, drafts, lists),
-      ),
+      problemsOf(draft, idFaults(draft, drafts, lists)),
     ),
     ...lists.shipped
       .filter(id => !accountedFor.has(id))

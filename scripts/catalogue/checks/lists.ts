@@ -14,7 +14,10 @@ function* laxFaults(
 ): Iterable<Fault> {
   const names = passagesOf({label, aka, id});
   // A rule with a condition is about how a thing is used.
-  const rules = lists.hazards.filter(({when, unless}) => !when && !unless);
+  const rules = lists.hazards.filter(
+    ({when, unless, belowAge = Infinity}) =>
+      !when && !unless && minAge < belowAge,
+  );
   for (const rule of rules) {
     const [hit] = scan(names, rule.words, lists);
     if (!hit) {
@@ -109,11 +112,13 @@ export function listProblems(drafts: Draft[], lists: Lists): Problem[] {
       ),
     ),
     ...problemsIn(FILES.materialWords, undefined, unknownMaterials(lists)),
-    ...lists.hazards.flatMap(({topic, warnings}) =>
-      problemsIn(
-        FILES.hazards,
-        topic,
-        unknownWarnings('warnings', warnings, lists),
+    ...(['hazards', 'forbidden'] as const).flatMap(name =>
+      lists[name].flatMap(({topic, warnings}) =>
+        problemsIn(
+          FILES[name],
+          topic,
+          unknownWarnings('warnings', warnings, lists),
+        ),
       ),
     ),
   ];

@@ -4,8 +4,9 @@ import {FILES, type Lists} from '../lists';
 import {type Fault, fault, itemOf} from '../problem';
 
 const MOST_REQUIRED = 4;
-const SAYS_ADULT_ONLY = /\b(for you|only you|adults? only)\b/i;
-const OFFERS_SWAP = /\bor\b|-free\b/i;
+const SAYS_ADULT_ONLY = /\b(for you only|only (for )?you|adults? only)\b/i;
+/** The "or" of "2 or 3 slices" offers nothing else. */
+const OFFERS_SWAP = /(?<!\b(?:\d+|one|two|three|four|five) )\bor\b|-free\b/i;
 
 function* faultsOfSupply(
   supply: Supply,
