@@ -482,8 +482,7 @@
     - words: ride/pedal ... bike/bicycle/tricycle/trike/scooter,
         their/child's bike/bicycle/tricycle/trike/scooter, bike/scooter ride,
         balance bike, skateboard, roller skate
-      unless: helmet supply
-      ban: Riding needs a helmet among the supplies.
+      ban: Riding needs a helmet, which is not among the materials. Choose another way to move.
 
 - topic: In a car
   rules:

@@ -7,16 +7,12 @@ import {
   type Material,
 } from '../rules/activity';
 import {log} from '../utils/log';
-import {
-  faultInActivity,
-  faultInMaterial,
-  type FaultFinder,
-} from './catalogueChecks';
+import {faultInActivity, faultInMaterial} from './catalogueFields';
 
 function validRecords<Item extends {id: string}>(
   kind: string,
   records: readonly unknown[],
-  faultIn: FaultFinder,
+  faultIn: (record: unknown) => string | undefined,
 ): Item[] {
   const byId = new Map<string, Item>();
   records.forEach((record, index) => {

@@ -1,12 +1,20 @@
 import {createHash} from 'node:crypto';
-import * as v from 'valibot';
 import {stringify} from 'yaml';
 import type {Activity} from '../../rules/activity';
-import {activitySchema} from './recordSchemas';
+import {ACTIVITY_FIELDS} from '../../services/catalogueFields';
 import {FILES, type Lists} from './lists';
 
 const LEDGER_HEADING =
   '# Every activity id that has shipped. `npm run catalogue` adds to this list.\n';
+
+/** Without the fields that are only for writers. */
+const shipped = (activity: Activity) =>
+  Object.fromEntries(
+    Object.keys(ACTIVITY_FIELDS).map(name => [
+      name,
+      activity[name as keyof Activity],
+    ]),
+  );
 
 /** One record a line, so that a change to one activity is a one-line diff. */
 function bundle(name: string, records: object[]): string {
@@ -17,11 +25,10 @@ function bundle(name: string, records: object[]): string {
 
 /** The text of each file that the build writes, by its path. */
 export function outputsOf(activities: Activity[], lists: Lists) {
-  const records = activities
-    // Parsing drops the fields that are only for writers.
-    .map(activity => v.parse(activitySchema, activity))
-    .sort((a, b) => a.title.localeCompare(b.title, 'en'));
-  const ids = new Set([...lists.shipped, ...records.map(({id}) => id)]);
+  const records = [...activities]
+    .sort((a, b) => a.title.localeCompare(b.title, 'en'))
+    .map(shipped);
+  const ids = new Set([...lists.shipped, ...activities.map(({id}) => id)]);
   return {
     'assets/catalogue/activities.json': bundle('activities', records),
     'assets/catalogue/materials.json': bundle('materials', lists.materials),

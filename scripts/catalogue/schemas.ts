@@ -2,14 +2,17 @@
 import * as v from 'valibot';
 import {SKILLS} from '../../config/categories';
 import {
-  activitySchema,
-  age,
-  materialSchema,
-  supplySchema,
-  text,
-} from './recordSchemas';
+  ACTIVITY_FIELDS,
+  AGE,
+  MATERIAL_FIELDS,
+  SUPPLY_FIELDS,
+  TEXT,
+} from '../../services/catalogueFields';
+import {entriesOf, schemaOf} from './fieldSchemas';
 import {phrases} from './phrases';
 
+const text = schemaOf<string>(TEXT);
+const age = schemaOf<number>(AGE);
 const slug = v.pipe(
   v.string(),
   v.regex(/^[a-z\d]+(-[a-z\d]+)*$/, 'Use lower-case words joined by hyphens.'),
@@ -30,12 +33,13 @@ const reason = v.pipe(
 );
 
 export const activityFile = v.strictObject({
-  ...v.omit(activitySchema, ['category', 'safety']).entries,
+  ...v.omit(v.object(entriesOf(ACTIVITY_FIELDS)), ['category', 'safety'])
+    .entries,
   id: slug,
   skills: v.array(v.picklist(SKILLS)),
   supplies: v.array(
     v.strictObject({
-      ...supplySchema.entries,
+      ...entriesOf(SUPPLY_FIELDS),
       optional: flag,
       alternatives: ids,
     }),
@@ -55,25 +59,37 @@ export const activityFile = v.strictObject({
   ),
 });
 
+const fieldName = v.picklist([
+  ...Object.keys(activityFile.entries),
+  ...Object.keys(MATERIAL_FIELDS),
+]);
+
 export const materialsFile = v.array(
-  v.strictObject({...materialSchema.entries, id: slug, basic: flag}),
+  v.strictObject({...entriesOf(MATERIAL_FIELDS), id: slug, basic: flag}),
 );
 
 export const warningsFile = v.array(
   v.strictObject({id: text, text, belowAge: v.optional(age)}),
 );
 
-const wordRule = v.strictObject({
-  words: phraseList,
-  when: v.optional(phraseList),
-  unless: v.optional(phraseList),
-  belowAge: v.optional(age),
-  ban: v.optional(text),
-  neverExcused: flag,
-  minAge: v.optional(age),
-  warnings: ids,
-  adult: flag,
-});
+const wordRule = v.pipe(
+  v.strictObject({
+    words: phraseList,
+    when: v.optional(phraseList),
+    unless: v.optional(phraseList),
+    belowAge: v.optional(age),
+    ban: v.optional(text),
+    neverExcused: flag,
+    minAge: v.optional(age),
+    warnings: ids,
+    adult: flag,
+  }),
+  v.check(
+    ({ban, minAge, warnings, adult}) =>
+      Boolean(ban || minAge || warnings.length || adult),
+    'Say what the words call for: ban, minAge, warnings or adult.',
+  ),
+);
 
 export const wordRulesFile = v.pipe(
   v.array(v.strictObject({topic: text, rules: v.array(wordRule)})),
@@ -83,20 +99,26 @@ export const wordRulesFile = v.pipe(
 );
 
 export const abilitiesFile = v.array(
-  v.strictObject({
-    ability: text,
-    minAge: age,
-    words: v.optional(phraseList),
-    verbs: v.optional(phraseList),
-    onlyIn: v.optional(text),
-  }),
+  v.pipe(
+    v.strictObject({
+      ability: text,
+      minAge: age,
+      words: v.optional(phraseList),
+      verbs: v.optional(phraseList),
+      onlyIn: v.optional(fieldName),
+    }),
+    v.check(
+      ({words, verbs}) => Boolean(words ?? verbs),
+      'Give its words or its verbs.',
+    ),
+  ),
 );
 
 export const innocentPhrasesFile = v.array(
   v.strictObject({
     words: phraseList,
     phrases: phraseList,
-    onlyIn: v.optional(text),
+    onlyIn: v.optional(fieldName),
     reason,
   }),
 );

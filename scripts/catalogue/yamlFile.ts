@@ -15,12 +15,9 @@ const NOT_UNICODE = fault(
 
 const KINDS: Record<string, string> = {
   string: 'text',
-  number: 'a number, in digits',
-  integer: 'a whole number',
   boolean: 'true or false',
   array: 'a list, or [] for an empty one',
   strict_object: 'fields, as in docs/writing-activities.md',
-  non_empty: 'some text',
 };
 
 const straighten = (text: string) =>
@@ -60,10 +57,7 @@ function syntaxFault(error: Error): Fault {
 
 function cureFor(issue: v.BaseIssue<unknown>): string {
   if (issue.type === 'picklist') {
-    return `Choose from ${issue.expected}.`;
-  }
-  if (issue.type === 'min_value' || issue.type === 'max_value') {
-    return `Write a number ${issue.expected}.`;
+    return `Write one of: ${issue.expected}.`;
   }
   if (issue.type === 'string' && issue.input !== null) {
     return typeof issue.input === 'object'

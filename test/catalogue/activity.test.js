@@ -16,7 +16,10 @@ test.each([
   ['ageMin: 0 does not fit', {ageMin: 0}],
   ['ageMax: 8 does not fit', {ageMax: 8}],
   ['durationMin: 2.5 does not fit here. Write a whole', {durationMin: 2.5}],
-  ['mess: "some" does not fit here. Choose from', {mess: 'some'}],
+  [
+    'mess: "some" does not fit here. Write one of: low, medium, high',
+    {mess: 'some'},
+  ],
   ['moments: This is empty. Write a list', {moments: null}],
   ['skills 2: "Flying" does not fit', {skills: ['Playing together', 'Flying']}],
   ['skills: The list has 1', {skills: ['Playing together']}],

@@ -1,7 +1,7 @@
 import {Buffer} from 'node:buffer';
 import {stringify} from 'yaml';
 import {checkContent} from '../../scripts/catalogue/gate';
-import {FILES} from '../../scripts/catalogue/lists';
+import {FILES, readLists} from '../../scripts/catalogue/lists';
 import {outputsOf} from '../../scripts/catalogue/outputs';
 import {GOOD, lineOf, lists, newProject, supply} from './project';
 
@@ -241,4 +241,28 @@ describe('the files that the build writes', () => {
       '- copy-my-face\n- old-game\n',
     );
   });
+});
+
+test.each([
+  [
+    'hazards',
+    [{topic: 'Lava', rules: [{words: 'lava'}]}],
+    'Say what the words call for',
+  ],
+  [
+    'abilities',
+    [{ability: 'Flying', minAge: 7}],
+    'Give its words or its verbs',
+  ],
+  [
+    'abilities',
+    [{ability: 'Flying', minAge: 7, words: 'fly', onlyIn: 'step'}],
+    '"step" does not fit',
+  ],
+])('refuses a line of %s that would check nothing', (name, lines, refusal) => {
+  project.write(FILES[name], stringify(lines));
+  const {problems} = readLists(project.root);
+  expect(problems.filter(({file}) => file === FILES[name]).map(lineOf)).toEqual(
+    [expect.stringContaining(refusal)],
+  );
 });

@@ -2,6 +2,7 @@ import emojiData from 'unicode-emoji-json/data-by-emoji.json';
 import {CATEGORIES} from '../../../config/categories';
 import {OLDEST_AGE} from '../../../config/limits';
 import type {Activity} from '../../../rules/activity';
+import {backwardRanges} from '../../../services/catalogueFields';
 import {type Fault, fault} from '../problem';
 
 const CAPS_BY_AGE: Record<number, {minutes: number; steps: number}> = {
@@ -51,12 +52,9 @@ function* countFaults(activity: Activity): Iterable<Fault> {
 }
 
 function* peopleFaults(activity: Activity): Iterable<Fault> {
-  const {ageMin, ageMax, playersMin, playersMax, adult, olderChild} = activity;
-  if (ageMax < ageMin) {
-    yield fault('ageMax', 'It is below ageMin.', 'Swap them.');
-  }
-  if (playersMax < playersMin) {
-    yield fault('playersMax', 'It is below playersMin.', 'Swap them.');
+  const {ageMax, playersMin, adult, olderChild} = activity;
+  for (const [bottom, top] of backwardRanges(activity)) {
+    yield fault(top, `It is below ${bottom}.`, 'Swap them.');
   }
   if (playersMin === 1 && adult !== 'nearby') {
     yield fault(
