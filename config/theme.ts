@@ -10,7 +10,7 @@ export type Hue =
   | 'red';
 
 /** Everything one hue is used for. Each ground names the text that reads on it. */
-export type Shades = {
+type Shades = {
   /** Emoji tiles, stripes and bars. Takes `INK`. */
   bright: string;
   header: string;

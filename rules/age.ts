@@ -3,7 +3,7 @@ import {partsOf, type Day} from '../utils/day';
 import type {Activity} from './activity';
 import type {Child} from './records';
 
-export type Birth = Pick<Child, 'birthMonth' | 'birthYear'>;
+type Birth = Pick<Child, 'birthMonth' | 'birthYear'>;
 
 /** Whole years, going up on the first of the birth month. Negative before birth. */
 export function yearsOld({birthMonth, birthYear}: Birth, today: Day): number {

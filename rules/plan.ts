@@ -12,7 +12,7 @@ const LEAST_FILLED = 0.75;
 /** A category appears once, or twice where that is the only way to fill the time. */
 const CATEGORY_CAPS = [1, 2];
 
-export type PlanRequest = {
+type PlanRequest = {
   /** What may be suggested, best first. */
   eligible: readonly Activity[];
   minutes: number;

@@ -24,7 +24,7 @@ export function playersOf(
 }
 
 /** The players' ages, or `null` with no child, when everything fits. */
-export type Ages = {youngest: number; oldest: number} | null;
+type Ages = {youngest: number; oldest: number} | null;
 
 export function agesOf(players: readonly Child[], today: Day): Ages {
   const ages = players.map(child => playAge(child, today));

@@ -4,7 +4,7 @@ import type {SearchScope} from './search';
 import {ABOUT, type Scores} from './topics';
 
 /** A query's wishes, with each topic scored against the catalogue. */
-export type Criteria = {
+type Criteria = {
   topics: Scores[];
   without: Scores[];
   hints: Scores[];

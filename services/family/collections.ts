@@ -5,7 +5,7 @@ import {isObject, isRecordOf, isSetting, type ListKey} from './validation';
 /** Values as storage holds them, unchecked, with `null` for nothing saved. */
 export type StoredValues = Partial<Record<FamilyKey, unknown>>;
 
-export type Fault = 'unreadable' | 'damaged';
+type Fault = 'unreadable' | 'damaged';
 
 /** What is under one key, both as the app sees it and as it is stored. */
 export type Collection = {

@@ -84,7 +84,7 @@ export function picked(label) {
   return items[selectedIndex].label;
 }
 
-export function pick(label, option) {
+function pick(label, option) {
   const wheel = front().getByLabelText(label);
   const newIndex = wheel.props.items.findIndex(item => item.label === option);
   return settle(() => fireEvent(wheel, 'change', {nativeEvent: {newIndex}}));
