@@ -70,13 +70,17 @@ function Screens() {
       theme={{...base, colors: {...base.colors, background: page}}}
       documentTitle={{enabled: false}}>
       <Stack.Navigator
-        screenOptions={NO_HEADER}
+        screenOptions={{...NO_HEADER, statusBarStyle: 'light'}}
         initialRouteName={firstRun ? 'Welcome' : 'Tabs'}>
         <Stack.Screen name="Welcome" component={WelcomeScreen} />
         <Stack.Screen name="Tabs" component={Tabs} />
         <Stack.Screen name="ActivityList" component={ActivityListScreen} />
         <Stack.Screen name="Activity" component={ActivityScreen} />
-        <Stack.Screen name="Play" component={PlayScreen} />
+        <Stack.Screen
+          name="Play"
+          component={PlayScreen}
+          options={{statusBarStyle: dark ? 'light' : 'dark'}}
+        />
         <Stack.Screen name="Random" component={RandomScreen} />
         <Stack.Screen name="Plan" component={PlanScreen} />
         <Stack.Screen name="LogPlay" component={LogPlayScreen} />

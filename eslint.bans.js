@@ -33,6 +33,12 @@ module.exports = {
     {
       paths: [
         {name: 'react-native', importNames: NETWORK_MODULES, message: OFFLINE},
+        {
+          name: 'react-native',
+          importNames: ['StatusBar'],
+          message:
+            "Use the screen's statusBarStyle option: iOS allows only one of the two.",
+        },
       ],
       patterns: [
         {

@@ -1,6 +1,6 @@
-import {useIsFocused} from '@react-navigation/native';
-import type {ReactNode} from 'react';
-import {StatusBar, StyleSheet, View} from 'react-native';
+import {useNavigation} from '@react-navigation/native';
+import {useLayoutEffect, type ReactNode} from 'react';
+import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RADIUS, SPACE} from '../config/scales';
 import {INK, type Hue} from '../config/theme';
@@ -17,16 +17,27 @@ function useCurve(hue: Hue) {
   };
 }
 
+/** Screens start with light icons in the status bar, which a bright header would hide. */
+function useStatusBarOn(hue: Hue) {
+  const navigation = useNavigation();
+  const bright = useTheme().hues[hue].onHeader === INK;
+  useLayoutEffect(() => {
+    if (bright) {
+      navigation.setOptions({statusBarStyle: 'dark'});
+      return () => navigation.setOptions({statusBarStyle: 'light'});
+    }
+  }, [bright, navigation]);
+}
+
 /** The colored curve pinned to the top of a screen. Make it `flat` above a `Hero`. */
 export function HeaderCurve({
   hue,
   flat,
   children,
 }: CurveProps & {flat?: boolean}) {
-  const {onHeader} = useTheme().hues[hue];
   const {shape, shadow} = useCurve(hue);
   const {top} = useSafeAreaInsets();
-  const focused = useIsFocused();
+  useStatusBarOn(hue);
   return (
     <View
       style={[
@@ -35,11 +46,6 @@ export function HeaderCurve({
         styles.pinned,
         {paddingTop: top + SPACE.lg},
       ]}>
-      {focused && (
-        <StatusBar
-          barStyle={onHeader === INK ? 'dark-content' : 'light-content'}
-        />
-      )}
       {children}
     </View>
   );

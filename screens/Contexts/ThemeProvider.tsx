@@ -1,5 +1,5 @@
 import {useLayoutEffect, type PropsWithChildren} from 'react';
-import {StatusBar, useColorScheme} from 'react-native';
+import {useColorScheme} from 'react-native';
 import {Stack} from '../../components/Layout';
 import {ThemeContext} from '../../components/useTheme';
 import {DARK, LIGHT} from '../../config/theme';
@@ -19,7 +19,6 @@ export function ThemeProvider({children}: PropsWithChildren) {
 
   return (
     <ThemeContext value={theme}>
-      <StatusBar barStyle={dark ? 'light-content' : 'dark-content'} />
       <Stack fill style={{backgroundColor: theme.page}}>
         {children}
       </Stack>

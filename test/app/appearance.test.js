@@ -6,20 +6,20 @@ import {FAMILY, GAME} from './support/family';
 
 test('the status bar suits the header of the screen in front', async () => {
   await launch(FAMILY);
-  expect(statusBarStyle()).toBe('light-content');
+  expect(statusBarStyle()).toBe('light');
   await openActivity(
     activityWhere(({category}) => CATEGORIES[category].hue === 'amber'),
   );
-  expect(statusBarStyle()).toBe('dark-content');
+  expect(statusBarStyle()).toBe('dark');
   await tap('Back');
-  expect(statusBarStyle()).toBe('light-content');
+  expect(statusBarStyle()).toBe('light');
 });
 
 test.each([
-  ['dark', 'light', 'light-content'],
-  ['light', 'dark', 'dark-content'],
-  ['system', 'dark', 'light-content'],
-  ['system', 'light', 'dark-content'],
+  ['dark', 'light', 'light'],
+  ['light', 'dark', 'dark'],
+  ['system', 'dark', 'light'],
+  ['system', 'light', 'dark'],
 ])(
   'in play mode, with the %s theme on a %s phone, the status bar is %s',
   async (theme, system, style) => {

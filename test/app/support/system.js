@@ -1,12 +1,7 @@
 /* global jest, expect, beforeEach, afterEach */
 /** The phone around the app: its clock, its native modules and what it tells the app. */
-import {act, cleanup} from '@testing-library/react-native';
-import {
-  AppState,
-  BackHandler,
-  NativeModules,
-  useColorScheme,
-} from 'react-native';
+import {act, cleanup, screen} from '@testing-library/react-native';
+import {AppState, BackHandler, useColorScheme} from 'react-native';
 import 'react-native-gesture-handler/jestSetup';
 import {setUpTests} from 'react-native-reanimated';
 import {NOW} from '../../support/families';
@@ -33,12 +28,12 @@ jest
   .mockImplementation(addingTo(backListeners));
 AppState.addEventListener.mockImplementation(addingTo(stateListeners));
 
-let barStyle;
-NativeModules.StatusBarManager.setStyle.mockImplementation(style => {
-  barStyle = style;
-});
-
-export const statusBarStyle = () => barStyle;
+/** What the native screen in front asks of the status bar. */
+export const statusBarStyle = () =>
+  screen
+    .UNSAFE_getAllByType('RNSScreen')
+    .filter(({props}) => props.statusBarStyle)
+    .at(-1).props.statusBarStyle;
 
 const errors = jest.spyOn(console, 'error').mockImplementation();
 const warnings = jest.spyOn(console, 'warn').mockImplementation();
