@@ -7,12 +7,15 @@ import {
   unlink,
   writeFile,
 } from '@dr.pogodin/react-native-fs';
+import {chunked} from '../../utils/lists';
 
 // Hermes has both, but React Native's types leave them out.
 declare const atob: (base64: string) => string;
 declare const btoa: (ascii: string) => string;
 
 const FOLDER = `${DocumentDirectoryPath}/playsprig`;
+
+const BATCH = 500;
 
 const pathOf = (name: string) => `${FOLDER}/${name}`;
 
@@ -48,10 +51,24 @@ const escapeUnit = (unit: string) =>
   `\\u${unit.charCodeAt(0).toString(16).padStart(4, '0')}`;
 
 /** As ASCII, because the library encodes UTF-8 in JavaScript, slowly. */
-export function writeJson(name: string, value: unknown): Promise<void> {
-  const ascii = JSON.stringify(value).replace(/[\u0080-\uffff]/g, escapeUnit);
-  return writeFile(pathOf(name), btoa(ascii), 'base64');
+const asciiOf = (value: unknown) =>
+  JSON.stringify(value).replace(/[\u0080-\uffff]/g, escapeUnit);
+
+/** A long list goes a batch at a time, since Hermes slows down on very long strings. */
+function base64Of(value: unknown): string {
+  if (!Array.isArray(value) || value.length <= BATCH) {
+    return btoa(asciiOf(value));
+  }
+  const pieces = chunked(value, BATCH).map((batch, at) => {
+    const text = (at === 0 ? '[' : ',') + asciiOf(batch).slice(1, -1);
+    // Pieces of base64 can be joined when each holds a multiple of three bytes.
+    return btoa(text.padEnd(Math.ceil(text.length / 3) * 3));
+  });
+  return [...pieces, btoa(']')].join('');
 }
+
+export const writeJson = (name: string, value: unknown) =>
+  writeFile(pathOf(name), base64Of(value), 'base64');
 
 /** Onto an existing file, iOS rejects and Android overwrites. */
 export const rename = (from: string, to: string) =>

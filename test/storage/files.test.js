@@ -77,6 +77,17 @@ describe.each(PLATFORMS)('on %s', platform => {
   });
 });
 
+test.each([500, 501, 1000, 1001, 3333])(
+  'a history of %i entries comes back whole',
+  async length => {
+    const history = Array.from({length}, (_, at) =>
+      entry(`e${at}`, 'c', `é${'🙂,]'.repeat(at % 4)}`),
+    );
+    const disk = await diskWith('iOS', {history});
+    expect((await seenAtLaunch(disk)).family.history).toEqual(history);
+  },
+);
+
 test('on iOS, nothing is written until the folder is out of the backup', async () => {
   const disk = mount('iOS');
   const store = await launch(disk);
