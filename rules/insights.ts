@@ -48,6 +48,9 @@ const playsByWeek = (past: ChildHistory, today: Day) =>
     return {monday, plays: sumOf(days, day => playsOn(day, past))};
   });
 
+const zeroFor = <Key extends string>(keys: readonly Key[]) =>
+  Object.fromEntries(keys.map(key => [key, 0])) as Record<Key, number>;
+
 export type Insights = ReturnType<typeof insightsOf>;
 
 /** An activity that has left the catalogue still counts in the average and the weeks. */
@@ -56,7 +59,8 @@ export function insightsOf(
   {activityById}: Catalogue,
   today: Day,
 ) {
-  const plays = new Map<Activity['category' | 'setting'], number>();
+  const byCategory = zeroFor(CATEGORY_NAMES);
+  const bySetting = zeroFor(SETTINGS);
   const loved: {activity: Activity; rating: number; plays: number}[] = [];
   let allRatings = 0;
   let allStars = 0;
@@ -65,24 +69,23 @@ export function insightsOf(
     allStars += stars;
     const activity = activityById.get(id);
     if (activity) {
-      const {category, setting} = activity;
-      plays.set(category, (plays.get(category) ?? 0) + days.length);
-      plays.set(setting, (plays.get(setting) ?? 0) + days.length);
+      byCategory[activity.category] += days.length;
+      bySetting[activity.setting] += days.length;
       if (ratings > 0 && stars / ratings >= HIGH_RATING) {
         loved.push({activity, rating: stars / ratings, plays: days.length});
       }
     }
   });
 
-  const shares = percentages(SETTINGS.map(setting => plays.get(setting) ?? 0));
+  const shares = percentages(SETTINGS.map(setting => bySetting[setting]));
   return {
     topSkills: topOf(practicedSkills(past), (a, b) => b.plays - a.plays),
     settings: SETTINGS.map((setting, at) => ({setting, percent: shares[at]})),
     averageRating: allRatings > 0 ? allStars / allRatings : null,
-    untried: CATEGORY_NAMES.filter(category => !plays.has(category)),
+    untried: CATEGORY_NAMES.filter(category => byCategory[category] === 0),
     categories: CATEGORY_NAMES.map(category => ({
       category,
-      plays: plays.get(category) ?? 0,
+      plays: byCategory[category],
     })),
     weeks: playsByWeek(past, today),
     mostLoved: topOf(loved, (a, b) => b.rating - a.rating || b.plays - a.plays),
