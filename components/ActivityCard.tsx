@@ -51,14 +51,11 @@ function Words({activity, tooOld, note, terms = [], excerpt}: Props) {
       <Text kind="detail" muted>
         {figures.join(' · ')}
       </Text>
-      <View style={styles.icons}>
-        {icons.map(({emoji, label}) => (
-          <View key={label} style={styles.icon}>
-            <Emoji size={12}>{emoji}</Emoji>
-            <Text kind="detail" muted>
-              {label}
-            </Text>
-          </View>
+      <View aria-hidden style={styles.icons}>
+        {icons.map(({emoji, label}, place) => (
+          <Text key={place} kind="detail" muted>
+            {`${emoji} ${label}`}
+          </Text>
         ))}
       </View>
       {excerpt && (
@@ -94,12 +91,14 @@ export const ActivityCard = memo(
   },
 );
 
+export const LEAST_TILE_WIDTH = 188;
+
 /** On a phone the second tile runs off the edge, which shows that the shelf scrolls. */
 function useTileWidth() {
   const {width} = useSafeAreaFrame();
   const {fontScale} = useWindowDimensions();
   return Math.min(
-    Math.max(188, Math.min(width / 2, 220)) * fontScale,
+    Math.max(LEAST_TILE_WIDTH, Math.min(width / 2, 220)) * fontScale,
     width * 0.8,
   );
 }
@@ -129,7 +128,6 @@ const styles = StyleSheet.create({
     columnGap: SPACE.sm,
     maxWidth: '100%',
   },
-  icon: {flexDirection: 'row', alignItems: 'center', gap: 3, maxWidth: '100%'},
   tile: {borderRadius: RADIUS.section},
   picture: {
     height: 84,

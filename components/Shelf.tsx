@@ -1,6 +1,8 @@
 import {useRef, type ReactNode} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
+import {useSafeAreaFrame} from 'react-native-safe-area-context';
 import {SPACE} from '../config/scales';
+import {OutOfSight} from './OutOfSight';
 import {useGutters} from './Page';
 import {useOnChange} from './useOnChange';
 
@@ -8,12 +10,17 @@ type Props = {
   gap: keyof typeof SPACE;
   /** Identifies the first item. The shelf goes back to its start when this changes. */
   startsWith?: string;
-  children: ReactNode;
+  /** How narrow an item can be, which tells how many are in sight. */
+  leastWidth: number;
+  children: ReactNode[];
 };
 
 /** A row that scrolls sideways, out through the page's margins. */
-export function Shelf({gap, startsWith, children}: Props) {
+export function Shelf({gap, startsWith, leastWidth, children}: Props) {
   const gutters = useGutters();
+  const inSight = Math.ceil(
+    useSafeAreaFrame().width / (leastWidth + SPACE[gap]),
+  );
   const scroller = useRef<ScrollView>(null);
   useOnChange(startsWith, () =>
     scroller.current?.scrollTo({x: 0, animated: false}),
@@ -30,7 +37,8 @@ export function Shelf({gap, startsWith, children}: Props) {
         {marginLeft: -gutters.paddingLeft, marginRight: -gutters.paddingRight},
       ]}
       contentContainerStyle={[styles.content, gutters, {gap: SPACE[gap]}]}>
-      {children}
+      {children.slice(0, inSight)}
+      <OutOfSight>{children.slice(inSight)}</OutOfSight>
     </ScrollView>
   );
 }

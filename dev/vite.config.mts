@@ -49,11 +49,16 @@ export default defineConfig(({mode}) => ({
   optimizeDeps: {
     rolldownOptions: {resolve: {extensions}, moduleTypes, plugins: [worklets]},
   },
-  // Like a phone bundle, the build is one file with the catalogue inside.
   build: {
     chunkSizeWarningLimit: Infinity,
     rolldownOptions: {
       moduleTypes,
+      output: {
+        // A file of its own is read alongside the code. A phone has both as bytecode.
+        codeSplitting: {
+          groups: [{name: 'catalogue', test: /assets.catalogue/}],
+        },
+      },
       checks: {moduleLevelDirective: false, bundlerTimings: false},
     },
   },

@@ -1,8 +1,8 @@
 import {memo, useState} from 'react';
-import {BelowTheFold} from '../components/BelowTheFold';
 import {Button} from '../components/Button';
 import {Columns} from '../components/Columns';
 import {HeroBar} from '../components/Header';
+import {OutOfSight} from '../components/OutOfSight';
 import {Page, PageBody, PageFooter} from '../components/Page';
 import {CATEGORIES} from '../config/categories';
 import type {Activity} from '../rules/activity';
@@ -25,16 +25,18 @@ const Details = memo(({activity}: {activity: Activity}) => (
         <>
           <TheIdea activity={activity} />
           <WhoDoesWhat activity={activity} />
-          <Supplies activity={activity} />
-          <Safety activity={activity} />
+          <OutOfSight>
+            <Supplies activity={activity} />
+            <Safety activity={activity} />
+          </OutOfSight>
         </>
       }
       second={
-        <BelowTheFold>
+        <OutOfSight>
           <Steps activity={activity} />
           <Guidance activity={activity} />
           <NotForUs activity={activity} />
-        </BelowTheFold>
+        </OutOfSight>
       }
     />
   </PageBody>

@@ -13,10 +13,11 @@ import type {ChildForm} from '../../hooks/useChildForm';
 /** Far enough back for big brothers and sisters. */
 const YEARS_OFFERED = 18;
 
-const MONTHS = range(12, 1).map(value => ({
-  value,
-  label: formatDay(dayFrom(2000, value, 1), 'MMMM'),
-}));
+const months = () =>
+  range(12, 1).map(value => ({
+    value,
+    label: formatDay(dayFrom(2000, value, 1), 'MMMM'),
+  }));
 
 function yearsUpTo(thisYear: number, chosen: number) {
   const years = new Set(range(YEARS_OFFERED).map(back => thisYear - back));
@@ -46,7 +47,7 @@ export function ChildFields({form}: {form: ChildForm}) {
           <NumberPicker
             label="Birth month"
             placeholder="Month"
-            options={MONTHS}
+            options={months()}
             value={draft.birthMonth}
             onChange={birthMonth => change({birthMonth})}
           />

@@ -1,4 +1,4 @@
-import {ActivityTile} from '../../../components/ActivityCard';
+import {ActivityTile, LEAST_TILE_WIDTH} from '../../../components/ActivityCard';
 import {Shelf} from '../../../components/Shelf';
 import type {Activity} from '../../../rules/activity';
 import {isTooOldFor} from '../../../rules/together';
@@ -14,7 +14,10 @@ export function ActivityShelf({activities, noteFor}: Props) {
   const ages = useAges();
   const open = useOpenActivity();
   return (
-    <Shelf gap="md" startsWith={activities[0]?.id}>
+    <Shelf
+      gap="md"
+      leastWidth={LEAST_TILE_WIDTH}
+      startsWith={activities[0]?.id}>
       {activities.map((activity, place) => (
         // Keyed by place, so that a new filter redraws the cards instead of rebuilding them.
         <ActivityTile

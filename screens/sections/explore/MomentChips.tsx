@@ -10,7 +10,7 @@ export const MomentChips = memo(() => {
   const setFilters = useSetFilters();
   return (
     <Stack role="group" aria-label="Moments">
-      <Shelf gap="sm">
+      <Shelf gap="sm" leastWidth={95}>
         {MOMENT_IDS.map(moment => {
           const on = moment === filters.moment;
           return (

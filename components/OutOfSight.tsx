@@ -1,6 +1,6 @@
 import {useDeferredValue, type PropsWithChildren} from 'react';
 
 /** Draws its children just after the rest of the screen, so that the screen opens sooner. */
-export function BelowTheFold({children}: PropsWithChildren) {
+export function OutOfSight({children}: PropsWithChildren) {
   return useDeferredValue(true, false) && children;
 }
