@@ -1,5 +1,6 @@
 import {
   useEffect,
+  useReducer,
   useRef,
   type ComponentRef,
   type ReactNode,
@@ -52,6 +53,8 @@ export function Sheet({
   const {height} = useSafeAreaFrame();
   // The library keeps the first handlers it is given.
   const latest = useRef({mayClose, onClosed});
+  // It also places the sheet only when the sheet's own size changes, so a turn of the screen nudges that.
+  const [nudged, nudge] = useReducer(was => !was, false);
 
   useEffect(() => {
     latest.current = {mayClose, onClosed};
@@ -68,12 +71,19 @@ export function Sheet({
     <ActionSheet
       ref={sheet}
       gestureEnabled
-
       defaultOverlayOpacity={0.55}
       onRequestClose={() => latest.current.mayClose()}
       onClose={() => latest.current.onClosed()}
-      backdropProps={{role: 'button', 'aria-label': `Dismiss ${title}`}}
-      indicatorStyle={{...styles.handle, backgroundColor: line}}
+      backdropProps={{
+        role: 'button',
+        'aria-label': `Dismiss ${title}`,
+        onLayout: nudge,
+      }}
+      indicatorStyle={{
+        ...styles.handle,
+        ...(nudged && styles.nudged),
+        backgroundColor: line,
+      }}
       containerStyle={{...styles.sheet, backgroundColor: card}}>
       <Row style={[styles.top, cramped && styles.away]}>
         <Stack fill>
@@ -120,7 +130,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: RADIUS.header,
     borderTopRightRadius: RADIUS.header,
   },
-  handle: {width: 44, height: 5},
+  handle: {width: 44, height: 5, marginTop: 5},
+  nudged: {marginTop: 6},
   away: {display: 'none'},
   top: {paddingHorizontal: SPACE.gutter, paddingBottom: SPACE.sm},
   scroller: {flexShrink: 1},
