@@ -4,10 +4,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
-import {
-  createBottomTabNavigator,
-  type BottomTabBarProps,
-} from '@react-navigation/bottom-tabs';
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import {
   DarkTheme,
   DefaultTheme,
@@ -37,7 +34,7 @@ import {PlanScreen} from './screens/PlanScreen';
 import {PlayScreen} from './screens/PlayScreen';
 import {RandomScreen} from './screens/RandomScreen';
 import type {StackRoutes, TabRoutes} from './screens/routes';
-import {MainTabBar} from './screens/sections/MainTabBar';
+import {TabsLayout} from './screens/sections/TabsLayout';
 import {SettingsScreen} from './screens/SettingsScreen';
 import {WelcomeScreen} from './screens/WelcomeScreen';
 import type {Services} from './services/types';
@@ -48,11 +45,14 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 /** Each screen draws its own curved header. */
 const NO_HEADER = {headerShown: false};
 
-const renderTabBar = (props: BottomTabBarProps) => <MainTabBar {...props} />;
+const noTabBar = () => null;
 
 function Tabs() {
   return (
-    <Tab.Navigator screenOptions={NO_HEADER} tabBar={renderTabBar}>
+    <Tab.Navigator
+      screenOptions={NO_HEADER}
+      tabBar={noTabBar}
+      layout={TabsLayout}>
       <Tab.Screen name="Explore" component={ExploreScreen} />
       <Tab.Screen name="History" component={HistoryScreen} />
       <Tab.Screen name="Children" component={ChildrenScreen} />

@@ -6,6 +6,7 @@ import type {Action} from './Button';
 import {Emoji} from './Emoji';
 import {Tap} from './Tap';
 import {Text} from './Text';
+import {useCardColumns, useRoomForArt} from './useRoom';
 import {useTheme} from './useTheme';
 
 type Tab = Action & {emoji: string; hue: Hue; on: boolean};
@@ -13,6 +14,9 @@ type Tab = Action & {emoji: string; hue: Hue; on: boolean};
 export function TabBar({tabs}: {tabs: Tab[]}) {
   const {card, line, muted, hues} = useTheme();
   const {left, right, bottom} = useSafeAreaInsets();
+  // A phone on its side has width to spare, and no height.
+  const wide = useCardColumns() > 1;
+  const sideways = !useRoomForArt() && wide;
   return (
     <View
       role="tablist"
@@ -27,7 +31,11 @@ export function TabBar({tabs}: {tabs: Tab[]}) {
         },
       ]}>
       {tabs.map(({emoji, hue, ...tab}) => (
-        <Tap key={tab.label} role="tab" style={styles.tab} {...tab}>
+        <Tap
+          key={tab.label}
+          role="tab"
+          style={[styles.tab, sideways && styles.sideways]}
+          {...tab}>
           <View
             style={[
               styles.pill,
@@ -51,5 +59,6 @@ export function TabBar({tabs}: {tabs: Tab[]}) {
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', borderTopWidth: 1},
   tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm},
+  sideways: {flexDirection: 'row', justifyContent: 'center', gap: SPACE.sm},
   pill: {width: 60, paddingVertical: 3, borderRadius: RADIUS.card},
 });

@@ -1,6 +1,6 @@
 import {expect, test} from '../support/app';
 import {prepareDevice, settle} from './device';
-import {wordy} from './scenes/families';
+import {noChild, wordy} from './scenes/families';
 
 const MOST_PRESSES = 60;
 
@@ -82,4 +82,11 @@ test('a parent adds a child, finds an activity, plays it and rates it by keyboar
   await expect(app.entries()).toHaveCount(0);
   await press('Enter', 'Undo');
   await expect(app.entries()).toHaveCount(1);
+});
+
+test('the tabs are reached without passing the cards', async ({app, page}) => {
+  await prepareDevice(page);
+  await app.launch(noChild());
+  await keyboardOn({app, page}).press('Enter', 'Settings', 'tab');
+  await expect(app.heading('Settings')).toBeVisible();
 });
