@@ -9,6 +9,9 @@ import './preview.css';
 import {pressWithSpace} from './pressWithSpace';
 import {seedSampleFamily} from './sampleFamily';
 
+// A phone has its fonts from the start. A browser would ask only after laying the page out without them.
+document.fonts.forEach(font => font.load());
+
 async function openStorage() {
   if (!new URLSearchParams(location.search).has('sample')) {
     return createBrowserStorage('playsprig');

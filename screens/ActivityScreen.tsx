@@ -25,8 +25,8 @@ const Details = memo(({activity}: {activity: Activity}) => (
         <>
           <TheIdea activity={activity} />
           <WhoDoesWhat activity={activity} />
+          <Supplies activity={activity} />
           <OutOfSight>
-            <Supplies activity={activity} />
             <Safety activity={activity} />
           </OutOfSight>
         </>

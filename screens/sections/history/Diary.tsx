@@ -1,4 +1,4 @@
-import {memo, useMemo, useState} from 'react';
+import {memo, useDeferredValue, useMemo, useState} from 'react';
 import {LinkButton} from '../../../components/Button';
 import {Calendar} from '../../../components/Calendar';
 import {Columns} from '../../../components/Columns';
@@ -55,6 +55,9 @@ export const Diary = memo(({past, today}: Props) => {
   const [chosen, setChosen] = useChosenDay(past);
   const [wanted, setWanted] = useState(STRETCH);
   const [editing, setEditing] = useState<HistoryEntry | null>(null);
+
+  // Rows that swipe are slow to mount, so they follow the streaks and the calendar.
+  const listed = useDeferredValue(true, false);
 
   const days = useMemo(
     () => (chosen === null ? daysNewestFirst(past) : [chosen]),
@@ -135,7 +138,7 @@ export const Diary = memo(({past, today}: Props) => {
   return (
     <>
       <PageList
-        items={entries}
+        items={listed ? entries : []}
         renderItem={renderEntry}
         onEndReached={() => setWanted(entries.length + STRETCH)}
         above={

@@ -54,6 +54,10 @@ function appOn(page) {
 
     /** The catalogue's records for the cards that are showing. */
     async activitiesIn(section) {
+      // The far end of a shelf follows the rest, and a background task waits for that.
+      await page.evaluate(() =>
+        window.scheduler.postTask(() => {}, {priority: 'background'}),
+      );
       const labels = await cards(section).evaluateAll(all =>
         all.map(card => card.ariaLabel),
       );
