@@ -32,7 +32,8 @@ export function AvatarPicker({value, onChange}: Props) {
 }
 
 const styles = StyleSheet.create({
-  choices: {gap: 1},
+  // Six across at most, which makes two full rows.
+  choices: {gap: 1, maxWidth: 320},
   choice: {
     padding: 1,
     borderWidth: 3,

@@ -6,6 +6,7 @@ import {Emoji} from './Emoji';
 import {Row, Stack} from './Layout';
 import {Message, type MessageProps} from './Message';
 import {Text} from './Text';
+import {useRoomForArt} from './useRoom';
 import {useTheme} from './useTheme';
 
 type Props = MessageProps & {
@@ -14,9 +15,10 @@ type Props = MessageProps & {
 };
 
 export function EmptyState({hue, action, ...message}: Props) {
+  const roomy = useRoomForArt();
   return (
-    <Stack gap="md" centered style={styles.empty}>
-      <Message size={80} {...message} />
+    <Stack gap="md" centered style={[styles.empty, roomy && styles.roomy]}>
+      <Message size={roomy ? 80 : 36} {...message} />
       {action && (
         <Stack style={styles.action}>
           <Button hue={hue} {...action} />
@@ -40,12 +42,8 @@ export function Hint({emoji, children}: {emoji: string; children: string}) {
 }
 
 const styles = StyleSheet.create({
-  empty: {
-    width: '100%',
-    maxWidth: 360,
-    alignSelf: 'center',
-    paddingVertical: SPACE.xl,
-  },
+  empty: {width: '100%', maxWidth: 360, alignSelf: 'center'},
+  roomy: {paddingVertical: SPACE.xl},
   action: {minWidth: 200, maxWidth: '100%', marginTop: SPACE.sm},
   hint: {
     padding: SPACE.lg,

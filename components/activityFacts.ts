@@ -18,6 +18,11 @@ function setupLabel(minutes: number) {
   return minutes > 0 ? `${minutes} min setup` : 'No setup';
 }
 
+/** "Medium" alone could be about anything. */
+const difficultyLabel = ({difficulty}: Activity) =>
+  DIFFICULTY_LABELS[difficulty].label +
+  (difficulty === 'medium' ? ' difficulty' : '');
+
 /** An activity's particulars, as parents read them. */
 export function factsOf(activity: Activity) {
   const {setting, mess, playersMin, playersMax} = activity;
@@ -25,7 +30,7 @@ export function factsOf(activity: Activity) {
     duration: {label: `${activity.durationMin} min`},
     setup: {label: setupLabel(activity.setupMin)},
     ages: {label: `Ages ${span(activity.ageMin, activity.ageMax)}`},
-    difficulty: DIFFICULTY_LABELS[activity.difficulty],
+    difficulty: {label: difficultyLabel(activity)},
     players: {
       label: `${span(playersMin, playersMax)} ${playersMax > 1 ? 'players' : 'player'}`,
     },

@@ -3,7 +3,7 @@ export const SKILL_PASTIMES: Record<string, string> = {
   'Running and jumping': 'running games',
   Balance: 'balancing',
   'Throwing and catching': 'throwing games',
-  'Hand control': 'busy hands',
+  'Hand control': 'hands-on play',
   'Drawing and creating': 'making art',
   Building: 'building',
   'Talking and listening': 'talking games',

@@ -1,5 +1,6 @@
 import {DICE_CLEARANCE, DiceButton} from '../components/Dice';
 import {Page} from '../components/Page';
+import {useRoomForArt} from '../components/useRoom';
 import {activeFilterCount} from '../rules/filters';
 import {useFilters, useResetFilters} from './Contexts/FiltersContext';
 import {useSearch} from './hooks/useSearch';
@@ -15,6 +16,8 @@ export function ExploreScreen() {
   const filters = useFilters();
   const resetFilters = useResetFilters();
   const {outcome, field, clear} = useSearch(filters);
+  // A short screen with its keyboard up has room for the results and little else.
+  const resultsOnly = !useRoomForArt() && outcome !== null;
 
   // The filters go first, since the words may match without them. With none on, the words go.
   const wayOut =
@@ -24,8 +27,8 @@ export function ExploreScreen() {
 
   return (
     <Page>
-      <ExploreHeader {...field} />
-      <DiceButton onPress={() => stack.navigate('Random')} />
+      <ExploreHeader bare={resultsOnly} {...field} />
+      {!resultsOnly && <DiceButton onPress={() => stack.navigate('Random')} />}
       {outcome ? (
         <SearchResults
           outcome={outcome}

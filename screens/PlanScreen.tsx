@@ -41,7 +41,7 @@ function LineUp({plan, minutes, swap}: LineUpProps) {
   const {teal} = useTheme().hues;
 
   const trySwap = (activity: Activity) =>
-    swap(activity) || say('Nothing else fits in its place.');
+    swap(activity) || say('Nothing else fits in its place');
 
   return (
     <Section title="Your plan">

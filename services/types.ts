@@ -12,7 +12,7 @@ export type Voice = {
 };
 
 export type Speech = {
-  /** An English voice confirmed to work offline, or `null`. Never rejects. */
+  /** An English voice that the system lists as offline, or `null`. Never rejects. */
   findOfflineVoice(): Promise<Voice | null>;
 };
 

@@ -28,9 +28,8 @@ export function useDismissals(children: readonly Child[]) {
         ]),
       )
     ) {
-      offerUndo(
-        `We won't suggest this for ${shortNames(children, 'or')}.`,
-        () => restore(activityId),
+      offerUndo(`We won't suggest this for ${shortNames(children, 'or')}`, () =>
+        restore(activityId),
       );
     }
   }

@@ -47,7 +47,7 @@ export function CompleteSheet({activity, day, onClosed}: Props) {
   const finish = (saved: boolean) => {
     if (saved) {
       const who = children.filter(({id}) => childIds.includes(id));
-      celebrate(`Well played! Saved to History for ${shortNames(who)}.`);
+      celebrate(`Well played! Saved to History for ${shortNames(who)}`);
       complete();
     }
     onClosed(saved);

@@ -32,7 +32,7 @@ test('a parent adds a child, finds an activity, follows it, rates it, and finds 
   }
   await type('Note', 'Asked for more');
   await tap('5 stars', 'Save');
-  expect(text('Well played! Saved to History for Zoë.')).toBeOnTheScreen();
+  expect(text('Well played! Saved to History for Zoë')).toBeOnTheScreen();
   expect(control('Mark complete')).toBeOnTheScreen();
 
   const entries = [`${GAME.title}, 5 stars, Asked for more`];

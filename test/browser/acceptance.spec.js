@@ -112,9 +112,7 @@ test('7. completing with 4 stars shows in History, with a streak of 1', async ({
   await app.tap('4 stars', 'radio');
   await app.tap('Save');
 
-  await expect(
-    app.text('Well played! Saved to History for Mia.'),
-  ).toBeVisible();
+  await expect(app.text('Well played! Saved to History for Mia')).toBeVisible();
   await expect(app.heading(games[0].title)).toBeVisible();
   await app.tap('Back');
   await app.goTo('History');

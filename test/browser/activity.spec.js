@@ -16,7 +16,7 @@ test('an activity shows all that a parent needs to play it', async ({app}) => {
     `${activity.durationMin} min`,
     '5 min setup',
     `Ages ${activity.ageMin}–${activity.ageMax}`,
-    new RegExp(`^${activity.difficulty}$`, 'i'),
+    new RegExp(`^${activity.difficulty}( difficulty)?$`, 'i'),
     new RegExp(`^${activity.mess} mess$`, 'i'),
     new RegExp(`${activity.playersMax} players?$`),
   ]) {

@@ -61,6 +61,21 @@ test('Quick Activities holds all that take 10 minutes or less and fit the child'
   expect(idsOf(await app.everyListed())).toEqual(idsOf(quick));
 });
 
+test("Quick Activities does not repeat For You's cards", async ({app}) => {
+  await app.launch(familyOf({children: [childAged('Sam', 3)]}));
+  await app.filterBy('≤10 minutes');
+  await expect(app.cards('Quick Activities')).toHaveCount(3);
+  await expect
+    .poll(
+      async () =>
+        new Set([
+          ...(await app.activitiesIn('For You')),
+          ...(await app.activitiesIn('Quick Activities')),
+        ]).size,
+    )
+    .toBe(9);
+});
+
 test('each of the eight category tiles opens a list that states its size', async ({
   app,
 }) => {

@@ -106,7 +106,7 @@ test('Not for us takes a pick out until the profile restores it', async ({
   await app.launch(familyOf({children: [mia]}));
   const pick = await openTopPick(app);
   await app.tap('Not for us');
-  await expect(app.text("We won't suggest this for Mia.")).toBeVisible();
+  await expect(app.text("We won't suggest this for Mia")).toBeVisible();
 
   await page.reload();
   await expect(app.cards('For You')).toHaveCount(6);

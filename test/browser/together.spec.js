@@ -126,7 +126,7 @@ test('completing starts with everyone ticked, and gives each an entry', async ({
   await app.tap('Save');
 
   await expect(
-    app.text('Well played! Saved to History for Mia and Leo.'),
+    app.text('Well played! Saved to History for Mia and Leo'),
   ).toBeVisible();
   await app.tap('Back');
   await app.goTo('Children');

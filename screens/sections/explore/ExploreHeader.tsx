@@ -64,12 +64,17 @@ const FiltersButton = memo(({query}: {query: string}) => {
   );
 });
 
+type Props = ComponentProps<typeof SearchField> & {
+  /** Leaves the greeting out. */
+  bare: boolean;
+};
+
 /** Two halves, which sit side by side when the screen is wide. */
-export function ExploreHeader(field: ComponentProps<typeof SearchField>) {
+export function ExploreHeader({bare, ...field}: Props) {
   return (
     <HeaderCurve hue="pink">
       <Row wrap gap="md">
-        <Greeting />
+        {!bare && <Greeting />}
         <Row style={styles.half}>
           <SearchField {...field} />
           <FiltersButton query={field.query} />

@@ -3,7 +3,9 @@ import {Banner} from '../../../components/Banner';
 import {Hint} from '../../../components/EmptyState';
 import {Section} from '../../../components/Section';
 import {clampNote} from '../../../rules/age';
+import {activeFilterCount} from '../../../rules/filters';
 import {reasonFor} from '../../../rules/reasons';
+import {useFilters} from '../../Contexts/FiltersContext';
 import {useAudience, useRows} from '../../Contexts/SuggestionsContext';
 import {useStack} from '../../routes';
 import {FilterStatus} from '../FilterStatus';
@@ -13,6 +15,7 @@ export const ForYou = memo(() => {
   const stack = useStack();
   const audience = useAudience();
   const {forYou} = useRows();
+  const filtered = activeFilterCount(useFilters()) > 0;
   const {players, today} = audience;
   const ageNotes = new Set(
     players.flatMap(child => clampNote(child, today) ?? []),
@@ -28,7 +31,9 @@ export const ForYou = memo(() => {
           />
         ) : (
           <Hint emoji="🌱">
-            Nothing to suggest with these filters. Try loosening one.
+            {filtered
+              ? 'Nothing to suggest with these filters. Try loosening one.'
+              : 'Nothing new to suggest today. All Activities is further down.'}
           </Hint>
         )}
       </Section>

@@ -27,11 +27,12 @@ type PreviewProps = Props & {
   children(shown: Activity[]): ReactNode;
 };
 
-/** The start of a row, with "See all" when there is more. */
+/** The start of a row, with "See all" when there is more. It skips For You's cards if it can spare them. */
 function Preview({rows, row, size = SHELF_SIZE, children}: PreviewProps) {
   const stack = useStack();
   const {pink} = useTheme().hues;
   const title = ROW_TITLES[row];
+  const unseen = rows[row].filter(each => !rows.forYou.includes(each));
   const seeAll = rows[row].length > size && (
     <LinkButton
       label="See all"
@@ -42,7 +43,7 @@ function Preview({rows, row, size = SHELF_SIZE, children}: PreviewProps) {
   );
   return (
     <Section title={title} aside={seeAll}>
-      {children(rows[row].slice(0, size))}
+      {children((unseen.length < size ? rows[row] : unseen).slice(0, size))}
     </Section>
   );
 }
@@ -60,9 +61,7 @@ function Quick({rows}: Props) {
             ))}
           </Grid>
         ) : (
-          <Hint emoji="⏱️">
-            Nothing of 10 minutes or less fits these filters.
-          </Hint>
+          <Hint emoji="⏱️">Nothing of 10 minutes or less fits right now.</Hint>
         )
       }
     </Preview>

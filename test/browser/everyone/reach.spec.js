@@ -1,5 +1,13 @@
 import {expect, test} from '../support/app';
-import {ABOVE_KEYBOARD, inPage, LANDSCAPE, showOn, SMALL_PHONE} from './device';
+import {
+  ABOVE_KEYBOARD,
+  inPage,
+  LANDSCAPE,
+  PHONE,
+  showOn,
+  SMALL_PHONE,
+  TABLET,
+} from './device';
 import {reach, sceneNamed} from './scenes';
 
 const SQUEEZES = [
@@ -58,9 +66,38 @@ for (const [name, label] of Object.entries(FORMS)) {
   });
 }
 
+test('a sheet stays at the foot of a screen that is turned', async ({
+  app,
+  page,
+}) => {
+  await reach(sceneNamed('The switcher in History'), {app, page});
+  const turned = {width: TABLET.height, height: TABLET.width};
+  for (const size of [TABLET, turned, TABLET, LANDSCAPE, PHONE]) {
+    await showOn(page, size);
+    await expectAtHand(app.control('Close'));
+    const {y, height} = await app.control('Add a child').boundingBox();
+    expect(size.height - y - height).toBeCloseTo(12, -1);
+  }
+});
+
+test('a short screen says that nothing matches without scrolling', async ({
+  app,
+  page,
+}) => {
+  await reach(sceneNamed('A search that finds nothing'), {app, page});
+  for (const size of [LANDSCAPE, SMALL_PHONE]) {
+    await showOn(page, size);
+    await expect(app.heading('No activities match')).toBeInViewport({
+      ratio: 0.9,
+    });
+  }
+});
+
 test('a search result can be opened above a keyboard', async ({app, page}) => {
   await reach(sceneNamed('Search results'), {app, page});
   await showOn(page, ABOVE_KEYBOARD);
+  await expect(app.cards().first()).toBeInViewport({ratio: 0.6});
+  await expectAtHand(app.listSize());
   await app.cards().first().click();
   await expect(app.control('Start playing')).toBeVisible();
 });

@@ -46,7 +46,7 @@ const explore = {
   },
   'Explore with nothing to suggest': {
     family: likingOnly([]),
-    shows: /^Nothing to suggest/,
+    shows: /^Nothing new to suggest/,
   },
   'Explore with everything filtered out': {
     steps: filterOutEverything,
