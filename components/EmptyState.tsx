@@ -42,7 +42,12 @@ export function Hint({emoji, children}: {emoji: string; children: string}) {
 }
 
 const styles = StyleSheet.create({
-  empty: {width: '100%', maxWidth: 360, alignSelf: 'center'},
+  empty: {
+    width: '100%',
+    maxWidth: 360,
+    alignSelf: 'center',
+    paddingVertical: SPACE.xs,
+  },
   roomy: {paddingVertical: SPACE.xl},
   action: {minWidth: 200, maxWidth: '100%', marginTop: SPACE.sm},
   hint: {

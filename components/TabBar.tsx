@@ -59,6 +59,6 @@ export function TabBar({tabs}: {tabs: Tab[]}) {
 const styles = StyleSheet.create({
   bar: {flexDirection: 'row', borderTopWidth: 1},
   tab: {flex: 1, alignItems: 'center', gap: 2, paddingVertical: SPACE.sm},
-  sideways: {flexDirection: 'row', justifyContent: 'center', gap: SPACE.sm},
+  sideways: {flexDirection: 'row', justifyContent: 'center'},
   pill: {width: 60, paddingVertical: 3, borderRadius: RADIUS.card},
 });
