@@ -16,6 +16,7 @@ import {COLUMN_WIDTH, PINNED_TEXT_SCALE, RADIUS, SPACE} from '../config/scales';
 import {RoundButton} from './Button';
 import {Row, Stack} from './Layout';
 import {Text} from './Text';
+import {useRenderNow} from './useRenderNow';
 import {useCrampedByKeyboard} from './useRoom';
 import {useTheme} from './useTheme';
 
@@ -50,6 +51,7 @@ export function Sheet({
   const {card, line, track, text} = useTheme();
   const cramped = useCrampedByKeyboard();
   const scroller = useRef<ComponentRef<typeof ScrollView>>(null);
+  const renderNow = useRenderNow();
   const {height} = useSafeAreaFrame();
   // The library keeps the first handlers it is given.
   const latest = useRef({mayClose, onClosed});
@@ -63,6 +65,12 @@ export function Sheet({
 
   const close = () => mayClose() && sheet.current?.hide();
 
+  // A save sets the screens behind catching up, and the sheet would block taps until they had.
+  const closed = () => {
+    latest.current.onClosed();
+    renderNow();
+  };
+
   // The keyboard shrinks the sheet, and a sheet's text field is its last.
   const keepTypingInView = () =>
     Keyboard.isVisible() && scroller.current?.scrollToEnd();
@@ -73,7 +81,7 @@ export function Sheet({
       gestureEnabled
       defaultOverlayOpacity={0.55}
       onRequestClose={() => latest.current.mayClose()}
-      onClose={() => latest.current.onClosed()}
+      onClose={closed}
       backdropProps={{
         role: 'button',
         'aria-label': `Dismiss ${title}`,

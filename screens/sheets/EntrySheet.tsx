@@ -1,4 +1,4 @@
-import {useEffect, useState, type ReactNode} from 'react';
+import {useRef, useState, type ReactNode} from 'react';
 import {Problem} from '../../components/Announced';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
@@ -74,7 +74,9 @@ export function EntrySheet({
 }: Props) {
   const sheet = useSheet();
   const today = useToday();
-  const {save, busy, saved, failure} = useSave();
+  const {save, busy, failure} = useSave();
+  // Not state, so that the sheet starts to close without waiting for a render.
+  const saved = useRef(false);
   // Only what the parent has touched, so that a default date follows the clock past midnight.
   const [edits, setEdits] = useState<Partial<EntryDraft>>({});
   const [askingToDiscard, setAskingToDiscard] = useState(false);
@@ -85,19 +87,14 @@ export function EntrySheet({
     draft.day === initial.day ? null : dayProblem(draft.day, today);
   const acceptable = valid && !noteProblem(draft.note) && !dateProblem;
 
-  useEffect(() => {
-    if (saved) {
-      sheet.current?.hide();
-    }
-  }, [saved, sheet]);
-
   const change = (fields: Partial<EntryDraft>) =>
     setEdits(current => ({...current, ...fields}));
 
-  const submit = () => {
+  const submit = async () => {
     setRefused(!acceptable);
-    if (acceptable) {
-      save(() => write(draft));
+    if (acceptable && (await save(() => write(draft)))) {
+      saved.current = true;
+      sheet.current?.hide();
     }
   };
 
@@ -138,7 +135,7 @@ export function EntrySheet({
       subtitle={subtitle}
       footer={footer}
       mayClose={mayClose}
-      onClosed={() => onClosed(saved)}>
+      onClosed={() => onClosed(saved.current)}>
       {children}
       <Field label="How was it?" aside="Optional">
         <StarInput
