@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {AvatarPicker} from '../../../components/AvatarPicker';
 import {Field} from '../../../components/Field';
 import {Row} from '../../../components/Layout';
@@ -13,7 +14,7 @@ import type {ChildForm} from '../../hooks/useChildForm';
 /** Far enough back for big brothers and sisters. */
 const YEARS_OFFERED = 18;
 
-const months = () =>
+const namedMonths = () =>
   range(12, 1).map(value => ({
     value,
     label: formatDay(dayFrom(2000, value, 1), 'MMMM'),
@@ -29,6 +30,7 @@ function yearsUpTo(thisYear: number, chosen: number) {
 
 export function ChildFields({form}: {form: ChildForm}) {
   const {year} = partsOf(useToday());
+  const [months] = useState(namedMonths);
   const {draft, change} = form;
   return (
     <SectionCard emoji="🧒" title="About your child">
@@ -47,7 +49,7 @@ export function ChildFields({form}: {form: ChildForm}) {
           <NumberPicker
             label="Birth month"
             placeholder="Month"
-            options={months()}
+            options={months}
             value={draft.birthMonth}
             onChange={birthMonth => change({birthMonth})}
           />
