@@ -82,19 +82,27 @@ function appOn(page) {
   };
 }
 
-/** Runs in the page. It moves a screen at a time, and never past the last row that is drawn. */
-function readAndScroll(cards) {
+/**
+ * Runs in the page. It moves a screen at a time, and never past the last row
+ * that is drawn. Asked to, it starts again from the top.
+ */
+function readAndScroll(cards, again) {
   const listed = cards.filter(card => !card.closest('[role=group]'));
   let scroller = listed.at(-1);
   const room = scroller?.getBoundingClientRect().top - window.innerHeight / 2;
-  if (room > 0) {
+  if (room > 0 || (scroller && again)) {
     while (window.getComputedStyle(scroller).overflowY !== 'auto') {
       scroller = scroller.parentElement;
     }
-    scroller.scrollTop += Math.min(room, scroller.clientHeight);
+    scroller.scrollTop += again
+      ? -scroller.scrollTop
+      : Math.min(room, scroller.clientHeight);
   }
   return listed.map(card => card.ariaLabel);
 }
+
+/** With the same last card for this many looks, the list gets a second pass. */
+const STUCK_AFTER = 60;
 
 /** Reading the lists. */
 function listsOn(page, app) {
@@ -112,8 +120,14 @@ function listsOn(page, app) {
     async everyListed() {
       const size = parseInt(await listSize().textContent(), 10);
       const seen = new Set();
+      let last;
+      let looks = 0;
       const readOn = async () => {
-        const labels = await app.cards().evaluateAll(readAndScroll);
+        const labels = await app
+          .cards()
+          .evaluateAll(readAndScroll, looks === STUCK_AFTER);
+        looks = labels.at(-1) === last ? looks + 1 : 0;
+        last = labels.at(-1);
         labels.forEach(label => seen.add(label));
         return seen.size;
       };
